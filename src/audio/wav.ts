@@ -21,6 +21,10 @@ export function readAscii(
   return String.fromCharCode(...bytes.subarray(offset, offset + length));
 }
 
+function encodeAscii(text: string): number[] {
+  return Array.from(text, character => character.charCodeAt(0));
+}
+
 function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
@@ -33,10 +37,9 @@ export function encodeWav(
   const dataBytes = samples.length * BYTES_PER_SAMPLE;
   const bytes = new Uint8Array(HEADER_BYTES + dataBytes);
   const view = createView(bytes);
-  const encoder = new TextEncoder();
-  bytes.set(encoder.encode('RIFF'), 0);
+  bytes.set(encodeAscii('RIFF'), 0);
   view.setUint32(4, bytes.length - CHUNK_HEADER_BYTES, true);
-  bytes.set(encoder.encode('WAVEfmt '), 8);
+  bytes.set(encodeAscii('WAVEfmt '), 8);
   view.setUint32(16, 16, true); // Size of the format chunk.
   view.setUint16(20, 1, true); // Integer PCM.
   view.setUint16(22, 1, true); // Channel count.
@@ -44,7 +47,7 @@ export function encodeWav(
   view.setUint32(28, sampleRate * BYTES_PER_SAMPLE, true);
   view.setUint16(32, BYTES_PER_SAMPLE, true);
   view.setUint16(34, BYTES_PER_SAMPLE * 8, true);
-  bytes.set(encoder.encode('data'), 36);
+  bytes.set(encodeAscii('data'), 36);
   view.setUint32(40, dataBytes, true);
 
   // Typed arrays use the host's byte order, which is little-endian on every phone.
