@@ -1,0 +1,24 @@
+export function concatenateArrays(arrays: Float32Array[]): Float32Array {
+  const result = new Float32Array(
+    arrays.reduce((length, array) => length + array.length, 0),
+  );
+  let offset = 0;
+  for (const array of arrays) {
+    result.set(array, offset);
+    offset += array.length;
+  }
+  return result;
+}
+
+/** Returns the nearest-rank percentile (0 to 100) of values, which must not be empty. */
+export function getPercentile(
+  values: ArrayLike<number>,
+  percentile: number,
+): number {
+  const sorted = new Float32Array(values).sort();
+  return sorted[Math.round(((sorted.length - 1) * percentile) / 100)];
+}
+
+export function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

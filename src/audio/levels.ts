@@ -1,0 +1,82 @@
+import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
+import { concatenateArrays } from './arrays';
+
+export const LEVEL_FRAME_MS = 10;
+
+/** The level of digital silence, which would otherwise be -Infinity. */
+export const MIN_LEVEL_DB = -120;
+
+const FRAME_SAMPLE_COUNT = (ANALYSIS_SAMPLE_RATE * LEVEL_FRAME_MS) / 1000;
+const MIN_POWER = 10 ** (MIN_LEVEL_DB / 10);
+
+/** Attenuates DC offset, hum and handling rumble, which are loud but are not speech. */
+const HIGH_PASS_HZ = 200;
+const HIGH_PASS_POLE = Math.exp(
+  (-2 * Math.PI * HIGH_PASS_HZ) / ANALYSIS_SAMPLE_RATE,
+);
+
+/** Converts a mean square amplitude to dBFS. NaN becomes MIN_LEVEL_DB. */
+export function convertPowerToDb(power: number): number {
+  return power > MIN_POWER ? 10 * Math.log10(power) : MIN_LEVEL_DB;
+}
+
+/** Returns the RMS level of each frame in dBFS. The last frame may be partial. */
+export function measureFrameLevels(samples: Float32Array): Float32Array {
+  const levelsDb = new Float32Array(
+    Math.ceil(samples.length / FRAME_SAMPLE_COUNT),
+  );
+  for (let frame = 0; frame < levelsDb.length; frame++) {
+    const start = frame * FRAME_SAMPLE_COUNT;
+    const end = Math.min(start + FRAME_SAMPLE_COUNT, samples.length);
+    let energy = 0;
+    for (let index = start; index < end; index++) {
+      const sample = samples[index];
+      energy += sample * sample;
+    }
+    levelsDb[frame] = convertPowerToDb(energy / (end - start));
+  }
+  return levelsDb;
+}
+
+export interface FrameLevels {
+  levelsDb: Float32Array;
+  highPassedLevelsDb: Float32Array;
+}
+
+export interface LevelMeter {
+  /** Measures the frames that samples completes, and keeps the remainder for the next call. */
+  pushSamples(samples: Float32Array): FrameLevels;
+}
+
+/** Measures a stream. The levels do not depend on how the stream is split into buffers. */
+export function createLevelMeter(): LevelMeter {
+  let remainder = new Float32Array(0);
+  let previousInput = 0;
+  let previousOutput = 0;
+
+  function applyHighPassInPlace(samples: Float32Array): Float32Array {
+    for (let index = 0; index < samples.length; index++) {
+      const input = samples[index];
+      // `|| 0` keeps one NaN sample out of the filter state.
+      previousOutput =
+        HIGH_PASS_POLE * (previousOutput + input - previousInput) || 0;
+      previousInput = input;
+      samples[index] = previousOutput;
+    }
+    return samples;
+  }
+
+  return {
+    pushSamples(samples) {
+      const pending = concatenateArrays([remainder, samples]);
+      const end = pending.length - (pending.length % FRAME_SAMPLE_COUNT);
+      const frames = pending.subarray(0, end);
+      remainder = pending.slice(end);
+      const levelsDb = measureFrameLevels(frames);
+      return {
+        levelsDb,
+        highPassedLevelsDb: measureFrameLevels(applyHighPassInPlace(frames)),
+      };
+    },
+  };
+}
