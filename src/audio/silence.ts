@@ -1,6 +1,7 @@
-import { ANALYSIS_SAMPLE_RATE, type TimeRange } from '../types/audio';
+import type { TimeRange } from '../types/audio';
 import { concatenateArrays } from './arrays';
 import { createLevelMeter, LEVEL_FRAME_MS, type FrameLevels } from './levels';
+import { convertSamplesToMs } from './sampleTime';
 import {
   estimateLevelProfile,
   findFramesAbove,
@@ -61,7 +62,7 @@ function findRangeInLevels(
   if (ranges.length === 0) {
     return null;
   }
-  const durationMs = Math.round((sampleCount * 1000) / ANALYSIS_SAMPLE_RATE);
+  const durationMs = convertSamplesToMs(sampleCount);
   const startMs =
     Math.min(...ranges.map(({ start }) => start)) * LEVEL_FRAME_MS;
   const endMs = Math.max(...ranges.map(({ end }) => end)) * LEVEL_FRAME_MS;

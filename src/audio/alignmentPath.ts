@@ -1,0 +1,210 @@
+import type { Scheduler } from './scheduler';
+import { computeDotProduct, type SpeechFrame } from './speechFeatures';
+
+// Costs are in units of cosine distance: 0 for equal frames, about 1 for unrelated ones.
+
+/** The cost of advancing by 0, 1, 2 or 3 reference frames in one recording frame. */
+const STAY_COST = 0.1;
+const SKIP_COST = 0.4;
+const ADVANCE_COSTS = [STAY_COST, 0, SKIP_COST, 4 * SKIP_COST];
+
+/** Keeps the closure of a stop consonant from becoming a pause between words. */
+const PAUSE_ENTRY_COST = 0.8;
+
+/** A pause absorbs silence cheaply, and speech only when no word matches it. */
+const SILENT_PAUSE_COST = 0.1;
+const LOUD_PAUSE_COST = 1.2;
+
+/** A path that costs this much more than the best one leaves the band. */
+const BEAM_COST = 40;
+
+/** Bounds time and memory per frame: 4 s of the reference on each side of the best path. */
+const MAX_BAND_RADIUS = 200;
+
+/** A reference frame of a word, or the optional pause before, between or after the words. */
+interface State {
+  /** null for a pause. */
+  wordIndex: number | null;
+  features: number[] | null;
+  /** Element n is the cost of arriving from the state n positions earlier. */
+  stepCosts: number[];
+}
+
+/** The states that are still in the search at one recording frame. */
+interface Band {
+  firstState: number;
+  costs: number[];
+}
+
+/** For each state of a band, the step by which its best path arrived. */
+interface Backpointers {
+  firstState: number;
+  steps: Uint8Array;
+}
+
+export interface PathPoint {
+  /** null in a pause. */
+  wordIndex: number | null;
+  cost: number;
+}
+
+/**
+ * Assigns each recording frame to a reference word or a pause, by a banded
+ * Viterbi search that visits every word in order. Returns null when the
+ * recording is too short to hold the words.
+ */
+export async function findAlignmentPath(
+  referenceWords: SpeechFrame[][],
+  frames: SpeechFrame[],
+  scheduler: Scheduler,
+): Promise<PathPoint[] | null> {
+  const states = await createStates(referenceWords, scheduler);
+  const firstViableStates = listFirstViableStates(states);
+  if (firstViableStates.length > frames.length + 1) {
+    return null;
+  }
+
+  const history: Backpointers[] = [];
+  let band: Band = { firstState: 0, costs: [0] };
+  await scheduler.forEachIndex(frames.length, frame => {
+    const remainingFrameCount = frames.length - 1 - frame;
+    const firstState = Math.max(
+      band.firstState,
+      firstViableStates[remainingFrameCount] ?? 0,
+    );
+    const { costs, steps } = advanceBand(
+      band,
+      firstState,
+      states,
+      frames[frame],
+    );
+    history.push({ firstState, steps });
+    band = pruneBand({ firstState, costs });
+  });
+
+  const path = new Array<PathPoint>(frames.length);
+  let stateIndex = band.firstState + findMinIndex(band.costs);
+  await scheduler.forEachIndex(frames.length, offset => {
+    const frame = frames.length - 1 - offset;
+    const state = states[stateIndex];
+    const step = history[frame].steps[stateIndex - history[frame].firstState];
+    path[frame] = {
+      wordIndex: state.wordIndex,
+      cost: state.stepCosts[step] + getFrameCost(state, frames[frame]),
+    };
+    stateIndex -= step;
+  });
+  return path;
+}
+
+async function createStates(
+  referenceWords: SpeechFrame[][],
+  scheduler: Scheduler,
+): Promise<State[]> {
+  const states: State[] = [{ wordIndex: null, features: null, stepCosts: [0] }];
+  await scheduler.forEachIndex(referenceWords.length, wordIndex => {
+    const wordFrames = referenceWords[wordIndex];
+    const previousWordLength = referenceWords[wordIndex - 1]?.length ?? 0;
+    wordFrames.forEach(({ features }, offset) => {
+      const stepCosts = listStepCosts(offset, previousWordLength);
+      states.push({ wordIndex, features, stepCosts });
+    });
+    const entryCosts = ADVANCE_COSTS.slice(1, wordFrames.length + 1).map(
+      cost => cost + PAUSE_ENTRY_COST,
+    );
+    states.push({
+      wordIndex: null,
+      features: null,
+      stepCosts: [0, ...entryCosts],
+    });
+  });
+  return states;
+}
+
+/** The steps into the frame at `offset` of a word. None skips the whole previous word. */
+function listStepCosts(offset: number, previousWordLength: number): number[] {
+  const pauseStep = offset + 1;
+  if (pauseStep >= ADVANCE_COSTS.length) {
+    return ADVANCE_COSTS;
+  }
+  // A step over the pause state is one longer than the frames that it advances.
+  return [
+    ...ADVANCE_COSTS.slice(0, pauseStep + 1),
+    ...ADVANCE_COSTS.slice(pauseStep, pauseStep + previousWordLength),
+  ];
+}
+
+/**
+ * Element n is the first state that can finish the last word in n more frames.
+ * The band never falls behind it, so pruning cannot remove every complete path.
+ */
+function listFirstViableStates(states: State[]): number[] {
+  let first = states.length - 2;
+  const firstStates = [first];
+  while (first > 0) {
+    first -= states[first].stepCosts.length - 1;
+    firstStates.push(first);
+  }
+  return firstStates;
+}
+
+function getFrameCost(state: State, frame: SpeechFrame): number {
+  return state.features
+    ? 1 - computeDotProduct(state.features, frame.features)
+    : SILENT_PAUSE_COST +
+        frame.loudness * (LOUD_PAUSE_COST - SILENT_PAUSE_COST);
+}
+
+/** Extends the paths of `previous` by one frame, into the states from firstState on. */
+function advanceBand(
+  previous: Band,
+  firstState: number,
+  states: State[],
+  frame: SpeechFrame,
+): { costs: number[]; steps: Uint8Array } {
+  const previousCosts = previous.costs;
+  const endState = Math.min(
+    states.length,
+    previous.firstState + previousCosts.length + ADVANCE_COSTS.length,
+  );
+  const costs: number[] = [];
+  const steps = new Uint8Array(endState - firstState);
+  for (let index = 0; index < steps.length; index++) {
+    const state = states[firstState + index];
+    const { stepCosts } = state;
+    const previousIndex = firstState + index - previous.firstState;
+    const maxStep = Math.min(stepCosts.length - 1, previousIndex);
+    let bestCost = Infinity;
+    for (let step = 0; step <= maxStep; step++) {
+      // Beyond the end of previousCosts the cost is NaN, which is never the best.
+      const cost = previousCosts[previousIndex - step] + stepCosts[step];
+      if (cost < bestCost) {
+        bestCost = cost;
+        steps[index] = step;
+      }
+    }
+    costs.push(bestCost + getFrameCost(state, frame));
+  }
+  return { costs, steps };
+}
+
+function pruneBand({ firstState, costs }: Band): Band {
+  const bestIndex = findMinIndex(costs);
+  const maxCost = costs[bestIndex] + BEAM_COST;
+  let first = Math.max(0, bestIndex - MAX_BAND_RADIUS);
+  let last = Math.min(costs.length - 1, bestIndex + MAX_BAND_RADIUS);
+  while (costs[first] > maxCost) {
+    first++;
+  }
+  while (costs[last] > maxCost) {
+    last--;
+  }
+  return {
+    firstState: firstState + first,
+    costs: costs.slice(first, last + 1),
+  };
+}
+
+function findMinIndex(values: number[]): number {
+  return values.indexOf(Math.min(...values));
+}

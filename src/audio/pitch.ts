@@ -1,0 +1,77 @@
+import { findPitchCandidates, type PitchCandidate } from './pitchCandidates';
+import { createScheduler, type Scheduler } from './scheduler';
+
+export { PITCH_FRAME_MS } from './pitchCandidates';
+
+/** The strength of the unvoiced state: a weaker candidate needs support from its neighbors. */
+const VOICING_THRESHOLD = 0.6;
+
+/** Transition costs, in units of strength. The voice moves smoothly and seldom switches. */
+const COST_PER_OCTAVE = 0.7;
+const VOICING_SWITCH_COST = 0.3;
+
+/** The end of the best path into one state of one frame. */
+interface PathNode {
+  /** log2 of the frequency in Hz, or null for the unvoiced state. */
+  octave: number | null;
+  score: number;
+  previous: PathNode | null;
+}
+
+/** Returns the pitch in Hz at every multiple of PITCH_FRAME_MS, and 0 where unvoiced. */
+export async function trackPitch(samples: Float32Array): Promise<Float32Array> {
+  const scheduler = createScheduler();
+  const candidates = await findPitchCandidates(samples, scheduler);
+  return findBestTrack(candidates, scheduler);
+}
+
+/** Viterbi search over each frame's candidates and its unvoiced state. */
+async function findBestTrack(
+  candidates: PitchCandidate[][],
+  scheduler: Scheduler,
+): Promise<Float32Array> {
+  let nodes: PathNode[] = [{ octave: null, score: 0, previous: null }];
+  await scheduler.forEachIndex(candidates.length, frame => {
+    nodes = [
+      extendPath(nodes, null, VOICING_THRESHOLD),
+      ...candidates[frame].map(({ octave, strength }) =>
+        extendPath(nodes, octave, strength),
+      ),
+    ];
+  });
+
+  const pitchHz = new Float32Array(candidates.length);
+  let node = extendPath(nodes, null, 0).previous;
+  for (let frame = pitchHz.length - 1; frame >= 0 && node; frame--) {
+    pitchHz[frame] = node.octave === null ? 0 : 2 ** node.octave;
+    node = node.previous;
+  }
+  return pitchHz;
+}
+
+function extendPath(
+  previousNodes: PathNode[],
+  octave: number | null,
+  strength: number,
+): PathNode {
+  const node: PathNode = { octave, score: -Infinity, previous: null };
+  for (const previous of previousNodes) {
+    const score =
+      previous.score + strength - getTransitionCost(previous.octave, octave);
+    if (score > node.score) {
+      node.score = score;
+      node.previous = previous;
+    }
+  }
+  return node;
+}
+
+function getTransitionCost(
+  fromOctave: number | null,
+  toOctave: number | null,
+): number {
+  if (fromOctave === null || toOctave === null) {
+    return fromOctave === toOctave ? 0 : VOICING_SWITCH_COST;
+  }
+  return COST_PER_OCTAVE * Math.abs(toOctave - fromOctave);
+}
