@@ -5,6 +5,7 @@ import type {
   RecordReference,
   TopicData,
 } from '../types/library';
+import type { Exemplar, Recording } from '../types/records';
 
 /** Like Array.map, but returns `items` itself when no element changed. */
 export function mapChanged<T>(items: T[], update: (item: T) => T): T[] {
@@ -68,8 +69,8 @@ export function updateItem(
 ): Library {
   return updateTopicData(library, topicId, topicData =>
     mergeChanged(topicData, {
-      recordings: updateById(topicData.recordings, id, getChanges),
-      exemplars: updateById(topicData.exemplars, id, getChanges),
+      recordings: updateById<Recording>(topicData.recordings, id, getChanges),
+      exemplars: updateById<Exemplar>(topicData.exemplars, id, getChanges),
     }),
   );
 }
@@ -81,11 +82,15 @@ export function getLeadingSortIndex(
   return first ? first.sortIndex - 1 : 0;
 }
 
+/** Returns `items` itself when either index is -1. */
 export function moveElement<T>(
   items: T[],
   fromIndex: number,
   toIndex: number,
 ): T[] {
+  if (fromIndex < 0 || toIndex < 0) {
+    return items;
+  }
   const moved = [...items];
   moved.splice(toIndex, 0, ...moved.splice(fromIndex, 1));
   return moved;

@@ -1,0 +1,99 @@
+import { PEAK_COUNT } from '../audio/peaks';
+import { findSpeechRange } from '../audio/silence';
+import { splitIntoPeakWindows, summarizeWindows } from '../audio/summary';
+import { repairWavHeader } from '../audio/wav';
+import { createAudioFilePath } from '../storage/paths';
+import type { StagedFile } from '../storage/persistence';
+import {
+  ANALYSIS_SAMPLE_RATE,
+  type AudioFormat,
+  type TimeRange,
+} from '../types/audio';
+import type { FileSystem } from '../types/fileDevices';
+import type { AudioFile } from '../types/library';
+import type { ServiceContext } from './context';
+
+/** Enough for a signature and for the metadata chunks before a WAV file's samples. */
+export const HEADER_READ_BYTES = 64 * 1024;
+/** The waveform of a longer file is sampled, so saving takes the same time at any length. */
+const PEAK_WINDOW_MS = 400;
+const MAX_FULL_SUMMARY_MS = PEAK_COUNT * PEAK_WINDOW_MS;
+
+export interface StagedAudio {
+  /** The fields for the record. */
+  audio: AudioFile;
+  /** The attachment for the commit. */
+  file: StagedFile;
+}
+
+export function decodeForAnalysis(
+  { devices }: ServiceContext,
+  path: string,
+  range: TimeRange,
+): Promise<Float32Array> {
+  return devices.decoder.decodeRange(path, range, ANALYSIS_SAMPLE_RATE);
+}
+
+async function decodePeakWindows(
+  context: ServiceContext,
+  path: string,
+  durationMs: number,
+): Promise<Float32Array[]> {
+  const windows: Float32Array[] = [];
+  for (let index = 0; index < PEAK_COUNT; index++) {
+    const startMs = Math.floor((index * durationMs) / PEAK_COUNT);
+    const range = { startMs, endMs: startMs + PEAK_WINDOW_MS };
+    windows.push(await decodeForAnalysis(context, path, range));
+  }
+  return windows;
+}
+
+/** Measures the finished file at `sourcePath` and picks its path in the library. Rejects when it is unreadable. */
+export async function stageAudioFile(
+  context: ServiceContext,
+  sourcePath: string,
+  format: AudioFormat,
+): Promise<StagedAudio> {
+  const { decoder, fileSystem } = context.devices;
+  const durationMs = Math.round(await decoder.getDurationMs(sourcePath));
+  const sizeBytes = await fileSystem.getFileSize(sourcePath);
+  const headSamples = await decodeForAnalysis(context, sourcePath, {
+    startMs: 0,
+    endMs: Math.min(durationMs, MAX_FULL_SUMMARY_MS),
+  });
+  if (!sizeBytes || headSamples.length === 0) {
+    throw new Error(`sourcePath (${sourcePath}) holds no audio`);
+  }
+  const windows =
+    durationMs <= MAX_FULL_SUMMARY_MS
+      ? splitIntoPeakWindows(headSamples)
+      : await decodePeakWindows(context, sourcePath, durationMs);
+  // A threshold of 0 dB leaves the decision to the recording's own levels.
+  const speechStartMs = findSpeechRange(headSamples, 0)?.startMs ?? 0;
+  const filePath = createAudioFilePath(format);
+  return {
+    audio: {
+      filePath,
+      format,
+      durationMs,
+      sizeBytes,
+      speechStartMs,
+      ...summarizeWindows(windows),
+    },
+    file: { sourcePath, filePath },
+  };
+}
+
+/** Corrects the sizes in the header of an unfinished WAV file, and leaves a sound one unchanged. */
+export async function repairWavFile(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<void> {
+  const header = repairWavHeader(
+    await fileSystem.readBytes(path, 0, HEADER_READ_BYTES),
+    (await fileSystem.getFileSize(path)) ?? 0,
+  );
+  if (header) {
+    await fileSystem.overwriteBytes(path, 0, header);
+  }
+}

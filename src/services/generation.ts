@@ -1,0 +1,128 @@
+import * as v from 'valibot';
+import {
+  filterChanged,
+  mapChanged,
+  mergeChanged,
+  updateById,
+  updateTopicData,
+} from '../storage/updates';
+import { PracticeTextSchema } from '../types/inputs';
+import type { TopicData } from '../types/library';
+import type { Exemplar } from '../types/records';
+import type { Voice } from '../types/speechDevices';
+import { stageAudioFile, type StagedAudio } from './audioFiles';
+import type { ServiceContext } from './context';
+import {
+  appendExemplar,
+  commitStagedAudio,
+  createInitialTranscriptFields,
+  createItemFields,
+} from './newItems';
+import { withTemporaryDirectory } from './temporaryFiles';
+import { NORMAL_SPEECH_RATE, resolveVoice } from './voices';
+
+export interface GenerationRequest {
+  text: string;
+  /** Null selects the default voice. */
+  voiceId: string | null;
+  rate: number;
+}
+
+type SpeechFields = Pick<Exemplar, 'ttsText' | 'ttsVoiceId' | 'ttsRate'>;
+
+/** Synthesizes the request, and calls `save` while the file is still staged. */
+async function withSynthesizedAudio<T>(
+  context: ServiceContext,
+  request: GenerationRequest,
+  save: (staged: StagedAudio, fields: SpeechFields, voice: Voice) => Promise<T>,
+): Promise<T> {
+  const { tts, fileSystem } = context.devices;
+  const text = v.parse(PracticeTextSchema, request.text);
+  const voice = await resolveVoice(context, request.voiceId);
+  return withTemporaryDirectory(fileSystem, async directory => {
+    const path = `${directory}/speech.wav`;
+    await tts.synthesizeSpeech(text, voice.id, request.rate, path);
+    return save(
+      await stageAudioFile(context, path, 'wav'),
+      { ttsText: text, ttsVoiceId: voice.id, ttsRate: request.rate },
+      voice,
+    );
+  });
+}
+
+function createUniqueLabel({ exemplars }: TopicData, name: string): string {
+  const labels = new Set(exemplars.map(({ label }) => label));
+  let label = name;
+  for (let number = 2; labels.has(label); number++) {
+    label = `${name} ${number}`;
+  }
+  return label;
+}
+
+/** Returns the id of the new exemplar. */
+export function generateExemplar(
+  context: ServiceContext,
+  topicId: string,
+  request: GenerationRequest,
+): Promise<string> {
+  return withSynthesizedAudio(
+    context,
+    request,
+    async (staged, speechFields, voice) => {
+      const fields = createItemFields(context, topicId, staged.audio);
+      await commitStagedAudio(context, topicId, staged, topicData =>
+        appendExemplar(topicData, {
+          ...fields,
+          ...speechFields,
+          label: createUniqueLabel(topicData, voice.name),
+          source: 'tts',
+        }),
+      );
+      return fields.id;
+    },
+  );
+}
+
+/** Returns the generated exemplars that read `text`. One with a text of its own is left out. */
+export function listExemplarsReading(
+  { exemplars }: TopicData,
+  text: string,
+): Exemplar[] {
+  return exemplars.filter(({ ttsText }) => ttsText === text);
+}
+
+/** Replaces the audio and drops the old clips, so that Focus offers to cut them again. */
+export function regenerateExemplar(
+  context: ServiceContext,
+  { id, topicId, ttsVoiceId, ttsRate }: Exemplar,
+  text: string,
+): Promise<void> {
+  const request = {
+    text,
+    voiceId: ttsVoiceId,
+    rate: ttsRate ?? NORMAL_SPEECH_RATE,
+  };
+  return withSynthesizedAudio(context, request, (staged, speechFields) =>
+    context.store.commit(
+      library =>
+        updateTopicData(library, topicId, topicData =>
+          mergeChanged(topicData, {
+            exemplars: updateById(topicData.exemplars, id, () => ({
+              ...staged.audio,
+              ...speechFields,
+              ...createInitialTranscriptFields(library),
+            })),
+            segments: mapChanged(topicData.segments, segment =>
+              mergeChanged(segment, {
+                clips: filterChanged(
+                  segment.clips,
+                  clip => clip.exemplarId !== id,
+                ),
+              }),
+            ),
+          }),
+        ),
+      { files: [staged.file] },
+    ),
+  );
+}

@@ -1,0 +1,39 @@
+import moment from 'moment';
+
+function formatByDay(
+  timeMs: number,
+  nowMs: number,
+  todayFormat: string,
+  timeSuffix: string,
+): string {
+  const time = moment(timeMs);
+  const dateFormat = time.isSame(nowMs, 'year') ? 'MMM D' : 'MMM D, YYYY';
+  return time.calendar(nowMs, {
+    sameDay: todayFormat,
+    lastDay: `[Yesterday]${timeSuffix}`,
+    lastWeek: dateFormat + timeSuffix,
+    nextDay: dateFormat + timeSuffix,
+    nextWeek: dateFormat + timeSuffix,
+    sameElse: dateFormat + timeSuffix,
+  });
+}
+
+/** Returns "Today 9:38", "Yesterday" or "Jan 8". */
+export function formatShortDate(timeMs: number, nowMs: number): string {
+  return formatByDay(timeMs, nowMs, '[Today] H:mm', '');
+}
+
+/** Returns "Today, 9:38", "Yesterday, 8:12" or "Jan 3, 7:55". */
+export function formatDateTime(timeMs: number, nowMs: number): string {
+  return formatByDay(timeMs, nowMs, '[Today], H:mm', ', H:mm');
+}
+
+/** Returns "just now", "2 hours ago", "yesterday" or "3 days ago". */
+export function formatRelativeTime(timeMs: number, nowMs: number): string {
+  if (nowMs - timeMs < 60 * 1000) {
+    return 'just now';
+  }
+  const time = moment(timeMs);
+  const isYesterday = time.isSame(moment(nowMs).subtract(1, 'day'), 'day');
+  return isYesterday ? 'yesterday' : time.from(nowMs);
+}

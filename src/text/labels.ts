@@ -1,0 +1,32 @@
+/** Returns "1 take" or "1,204 takes". `noun` takes a plain "s" in the plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatMinutes(totalSeconds: number): string {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
+/** Returns a position such as "0:02.6". */
+export function formatClockTime(timeMs: number): string {
+  const tenths = Math.round(timeMs / 100);
+  return `${formatMinutes(Math.floor(tenths / 10))}.${tenths % 10}`;
+}
+
+/** Returns "2.6 s" under a minute, and "3:05" from then on. */
+export function formatDuration(durationMs: number): string {
+  const tenths = Math.round(durationMs / 100);
+  return tenths < 600
+    ? `${(tenths / 10).toFixed(1)} s`
+    : formatMinutes(Math.round(durationMs / 1000));
+}
+
+/** Returns IPA between slashes, whether or not the user typed them. */
+export function formatIpa(ipa: string): string {
+  return `/${ipa.replace(/^\/|\/$/g, '')}/`;
+}
+
+export function getFirstLine(text: string): string {
+  return text.split(/\r?\n|\r/, 1)[0];
+}
