@@ -1,5 +1,5 @@
 import { parseWavLayout } from '../../src/audio/wav';
-import { ANALYSIS_SAMPLE_RATE } from '../../src/types/audio';
+import { ANALYSIS_SAMPLE_RATE, type TimedWord } from '../../src/types/audio';
 import type { Timer } from '../../src/types/devices';
 import {
   type RecognitionResult,
@@ -30,10 +30,7 @@ export interface FakeTranscriber extends Transcriber {
   transcribedPaths: string[];
 }
 
-type RecognizeSamples = (
-  samples: Float32Array,
-  words: string[],
-) => RecognitionResult[];
+type SpreadWords = (words: string[], samples: Float32Array) => TimedWord[];
 
 function decodeInput(bytes: Uint8Array): Float32Array {
   if (parseWavLayout(bytes)?.dataOffset === WAV_HEADER_BYTES) {
@@ -56,11 +53,11 @@ function isSpeechSample(sample: number): boolean {
 }
 
 function spreadWordsEvenly(
-  samples: Float32Array,
   words: string[],
-): RecognitionResult[] {
+  samples: Float32Array,
+): TimedWord[] {
   const firstIndex = samples.findIndex(isSpeechSample);
-  if (firstIndex < 0 || words.length === 0) {
+  if (firstIndex < 0) {
     return [];
   }
   const speechLength = samples.findLastIndex(isSpeechSample) + 1 - firstIndex;
@@ -68,19 +65,28 @@ function spreadWordsEvenly(
     Math.round(
       (firstIndex + (speechLength * index) / words.length) / SAMPLES_PER_MS,
     );
-  const segments = words.map((text, index) => ({
+  return words.map((text, index) => ({
     text,
     startMs: getBoundaryMs(index),
-    durationMs: getBoundaryMs(index + 1) - getBoundaryMs(index),
+    endMs: getBoundaryMs(index + 1),
+  }));
+}
+
+function createResults(words: TimedWord[]): RecognitionResult[] {
+  const segments = words.map(({ text, startMs, endMs }) => ({
+    text,
+    startMs,
+    durationMs: endMs - startMs,
     confidence: 0.9,
   }));
-  return [{ text: words.join(' '), segments, isComplete: true }];
+  const text = words.map(word => word.text).join(' ');
+  return text ? [{ text, segments, isComplete: true }] : [];
 }
 
 export function createFakeTranscriber(
-  fileSystem: Pick<FakeFileSystem, 'getFileBytes'>,
+  fileSystem: FakeFileSystem,
   timer: Timer,
-  recognizeSamples: RecognizeSamples = spreadWordsEvenly,
+  spreadWords: SpreadWords = spreadWordsEvenly,
 ): FakeTranscriber {
   let cancelRunningCall: (() => void) | null = null;
 
@@ -122,7 +128,8 @@ export function createFakeTranscriber(
         throw createError(transcriber.errorCode);
       }
       const results =
-        transcriber.results ?? recognizeSamples(samples, transcriber.words);
+        transcriber.results ??
+        createResults(spreadWords(transcriber.words, samples));
       return transcriber.hasTimings
         ? results
         : results.map(result => ({ ...result, segments: [] }));

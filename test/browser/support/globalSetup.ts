@@ -1,0 +1,1 @@
+export { startPreview as default } from './startPreview';
