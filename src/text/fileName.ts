@@ -7,8 +7,9 @@ const MAX_FILE_NAME_BYTES = 255;
 /** Makes a Windows device name such as "CON" an ordinary name. */
 const ESCAPE_PREFIX = '_';
 
-/** DEL, noncharacters, lone surrogates, and format characters other than the joiners that emoji and Persian need. */
-const UNSAFE_CHARACTERS = /(?!\u200c|\u200d)[\u007f\ufffe\uffff\p{Cf}\p{Cs}]/gu;
+/** DEL, noncharacters, and format characters other than the joiners that emoji and Persian need. */
+const UNSAFE_CHARACTER = /^(?!\u200c|\u200d)[\u007f\ufffe\uffff\p{Cf}]$/u;
+const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 
 export interface ExportFileNameParts {
   topicTitle: string;
@@ -31,7 +32,12 @@ function truncateToBytes(text: string, maxBytes: number): string {
 }
 
 function sanitizePart(text: string): string {
-  const visibleText = text.normalize('NFC').replace(UNSAFE_CHARACTERS, '');
+  const visibleText = Array.from(text.normalize('NFC'))
+    .filter(
+      character =>
+        !UNSAFE_CHARACTER.test(character) && !LONE_SURROGATE.test(character),
+    )
+    .join('');
   // Without the prefix, sanitize-filename erases a part such as "Con" or "Aux".
   return sanitizeFileName(ESCAPE_PREFIX + visibleText, { replacement: ' ' })
     .slice(ESCAPE_PREFIX.length)

@@ -11,8 +11,9 @@ const MAX_SCORE_DROP = 4;
 const MIN_RESTART_SCORE = 2;
 /** Unrelated English rarely reaches this score by chance. */
 const CONCLUSIVE_SCORE = 6;
-/** Weaker chains count only when they cover this share of the speech, or one covers this share of the text. */
-const MIN_SPEECH_COVERAGE = 0.4;
+/** Weaker chains count when the speech as a whole scores this well. */
+const MIN_SCORE_PER_HEARD_TOKEN = 0.4;
+/** A weaker chain also counts when it matches this share of the text. */
 const MIN_TEXT_COVERAGE = 0.6;
 
 export interface TokenMatch {
@@ -140,6 +141,10 @@ function extendChain(comparison: Comparison, firstMatch: TokenMatch): Chain {
       match.intendedIndex - previous.intendedIndex,
     );
     score += 1 - (distance - 1) * SKIP_PENALTY;
+    // A new chain from this match would score higher.
+    if (score < 1) {
+      break;
+    }
     matches.push(match);
     if (score >= best.score) {
       best = { score, matchCount: matches.length };
@@ -152,11 +157,8 @@ function dropChanceChains(
   { heard, intended }: Comparison,
   chains: Chain[],
 ): Chain[] {
-  const matchCount = chains.reduce(
-    (sum, { matches }) => sum + matches.length,
-    0,
-  );
-  if (matchCount >= heard.length * MIN_SPEECH_COVERAGE) {
+  const totalScore = chains.reduce((sum, { score }) => sum + score, 0);
+  if (totalScore >= heard.length * MIN_SCORE_PER_HEARD_TOKEN) {
     return chains;
   }
   return chains.filter(

@@ -11,6 +11,7 @@ import {
   createSinglePair,
   isSimilar,
   isSpokenAlike,
+  measureSimilarity,
   pairGapWords,
   type WordLists,
   type WordPair,
@@ -94,23 +95,41 @@ function pairEdgeWords(
   return side === 'after' ? pairs : pairs.reverse();
 }
 
-/** Handles speech in which no word matches, such as "lather" for the text "rather". */
+function createWholePair({ heardWords, intendedWords }: WordLists): WordPair {
+  return {
+    heardStart: 0,
+    heardEnd: heardWords.length,
+    intendedStart: 0,
+    intendedEnd: intendedWords.length,
+  };
+}
+
+/** Whether the text is one word, and each heard word is an attempt at it and not a part of it. */
+function isSingleWordDrill(lists: WordLists): boolean {
+  const { heardWords, intendedWords } = lists;
+  if (intendedWords.length !== 1) {
+    return false;
+  }
+  return (
+    heardWords.length === 1 ||
+    (heardWords.every((_, index) =>
+      isSimilar(lists, createSinglePair(index, 0)),
+    ) &&
+      measureSimilarity(lists, createSinglePair(0, 0)) >
+        measureSimilarity(lists, { ...createSinglePair(0, 0), heardEnd: 2 }))
+  );
+}
+
+/** Handles speech in which no word matches, such as "led lolly" for "red lorry". */
 function pairUnmatchedSpeech(lists: WordLists): WordPair[] {
-  const heardEnd = lists.heardWords.length;
-  const intendedEnd = lists.intendedWords.length;
-  if (Math.max(heardEnd, intendedEnd) > MAX_UNMATCHED_WORDS) {
-    return [];
-  }
-  if (intendedEnd === 1) {
-    const repetitions = lists.heardWords.map((_, index) =>
-      createSinglePair(index, 0),
-    );
-    if (heardEnd === 1 || repetitions.every(pair => isSimilar(lists, pair))) {
-      return repetitions;
-    }
-  }
-  const whole = { heardStart: 0, heardEnd, intendedStart: 0, intendedEnd };
-  return isSimilar(lists, whole) ? pairGapWords(lists, whole) : [];
+  const whole = createWholePair(lists);
+  const isShort =
+    Math.max(whole.heardEnd, whole.intendedEnd) <= MAX_UNMATCHED_WORDS;
+  return isShort && isSimilar(lists, whole) ? pairGapWords(lists, whole) : [];
+}
+
+function classifyPair(lists: WordLists, pair: WordPair): AlignedPair {
+  return { ...pair, isMisheard: !isSpokenAlike(lists, pair) };
 }
 
 /**
@@ -118,6 +137,11 @@ function pairUnmatchedSpeech(lists: WordLists): WordPair[] {
  * order. Extra, unrelated and omitted words are in no pair.
  */
 export function alignWordLists(lists: WordLists): AlignedPair[] {
+  if (isSingleWordDrill(lists)) {
+    return lists.heardWords.map((_, index) =>
+      classifyPair(lists, createSinglePair(index, 0)),
+    );
+  }
   const heard = createTokenSequence(lists.heardWords);
   const intended = createTokenSequence(lists.intendedWords);
   const chains = findTokenChains(heard.tokens, intended.tokens)
@@ -126,9 +150,7 @@ export function alignWordLists(lists: WordLists): AlignedPair[] {
 
   const alignedPairs: AlignedPair[] = [];
   function addPairs(pairs: WordPair[]): void {
-    for (const pair of pairs) {
-      alignedPairs.push({ ...pair, isMisheard: !isSpokenAlike(lists, pair) });
-    }
+    alignedPairs.push(...pairs.map(pair => classifyPair(lists, pair)));
   }
 
   if (chains.length === 0) {

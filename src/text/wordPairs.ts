@@ -63,7 +63,7 @@ export function isSpokenAlike(lists: WordLists, pair: WordPair): boolean {
 }
 
 /** Returns the share of letters that the two sides have in common, from 0 to 1. */
-function measureSimilarity(lists: WordLists, pair: WordPair): number {
+export function measureSimilarity(lists: WordLists, pair: WordPair): number {
   const [heardForm, intendedForm] = getSpokenForms(lists, pair).map(
     removeSpaces,
   );

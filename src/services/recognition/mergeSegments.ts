@@ -93,16 +93,16 @@ export function mergeSegments(
   let merged = first.segments;
   let offsetMs = 0;
   for (const { segments, followsReset } of laterUtterances) {
-    const shifted = shiftSegments(segments, offsetMs);
-    const revisionIndex = findRevisionIndex(merged, shifted, followsReset);
-    if (revisionIndex !== null) {
-      merged = [...merged.slice(0, revisionIndex), ...shifted];
-      continue;
-    }
     // A result for the whole chunk counts from its start, even after a restart.
     if (findRevisionIndex(merged, segments, followsReset) === 0) {
       merged = segments;
       offsetMs = 0;
+      continue;
+    }
+    const shifted = shiftSegments(segments, offsetMs);
+    const revisionIndex = findRevisionIndex(merged, shifted, followsReset);
+    if (revisionIndex !== null) {
+      merged = [...merged.slice(0, revisionIndex), ...shifted];
       continue;
     }
     if (shifted[0].startMs > merged[merged.length - 1].startMs) {

@@ -18,13 +18,24 @@ export function splitFoldedWords(text: string): string[] {
   return splitWords(foldText(text));
 }
 
-function createUtterance(
-  { text, segments }: RecognitionResult,
-  followsReset: boolean,
-): Utterance {
-  const hasTimes = segments.some(
+function hasNonzeroTimes({ segments }: RecognitionResult): boolean {
+  return segments.some(
     ({ startMs, durationMs }) => startMs > 0 || (durationMs ?? 0) > 0,
   );
+}
+
+function createUtterance(
+  result: RecognitionResult,
+  allResults: RecognitionResult[],
+  followsReset: boolean,
+): Utterance {
+  const { text, segments } = result;
+  // One Android word at 0 ms looks like missing times, unless other results have times.
+  const isLoneStartTime =
+    segments.length === 1 && segments[0].durationMs === null;
+  const hasTimes = isLoneStartTime
+    ? allResults.some(hasNonzeroTimes)
+    : hasNonzeroTimes(result);
   return {
     text: text.trim(),
     segments: hasTimes
@@ -51,14 +62,14 @@ export function selectUtterances(allResults: RecognitionResult[]): Utterance[] {
         (result, index) =>
           index === results.length - 1 || isReset(result, results[index + 1]),
       )
-      .map(result => createUtterance(result, true));
+      .map(result => createUtterance(result, results, true));
   }
   const utterances: Utterance[] = [];
   let followsReset = false;
   results.forEach((result, index) => {
     const previous = results[index - 1];
     if (result.isComplete) {
-      utterances.push(createUtterance(result, followsReset));
+      utterances.push(createUtterance(result, results, followsReset));
       followsReset = false;
     } else if (previous?.isComplete) {
       followsReset = isReset(previous, result);
