@@ -1,28 +1,37 @@
+import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
 import { concatenateArrays } from './arrays';
+import { createFilter } from './filters';
 import { createLevelMeter, LEVEL_FRAME_MS, MIN_LEVEL_DB } from './levels';
 import {
   estimateLevelProfile,
   findFramesAbove,
-  findSpeechFrames,
   type FrameRange,
 } from './speechActivity';
 
 /** The silence that ends an utterance that is probably complete. */
-const END_SILENCE_MS = 1200;
+const END_SILENCE_MS = 1300;
 
 /** The silence that ends an utterance that probably has more to come. */
 const HESITATION_SILENCE_MS = 2500;
 
-/** An utterance shorter than this share of expectedSpeechMs is probably incomplete. */
-const MIN_COMPLETE_RATIO = 0.7;
+/** A fluent learner can be this much quicker than the exemplar. */
+const MIN_DURATION_RATIO = 0.9;
+
+/** The exemplar's silent ends and outer consonants, which the span of the vowels lacks. */
+const UNVOICED_EDGES_MS = 700;
 
 /** A longer text has several sentences, and its reader may pause after any of them. */
 const MAX_SENTENCE_MS = 8000;
 
-/** Speech begins with a vowel: longer than a click, and louder than a rustle. */
-const MIN_ONSET_MS = 80;
-const ONSET_ABOVE_FLOOR_DB = 9;
-const MIN_ONSET_DB = -60;
+/** Vowels are loud in this band, and breath, hiss and rumble are not. */
+const HIGH_PASS_HZ = 200;
+const LOW_PASS_HZ = 1000;
+
+/** A vowel is above the room's noise, near the speaker's own peak, and longer than a click. */
+const VOWEL_ABOVE_FLOOR_DB = 8;
+const VOWEL_BELOW_PEAK_DB = 20;
+const MIN_VOWEL_DB = -60;
+const MIN_VOWEL_MS = 70;
 
 /** Bounds the work per buffer, and lets the noise floor follow the room. */
 const HISTORY_MS = 6000;
@@ -44,7 +53,10 @@ export function createEndpointDetector({
 }: {
   expectedSpeechMs: number;
 }): EndpointDetector {
-  const meter = createLevelMeter();
+  const meter = createLevelMeter([
+    createFilter('highPass', HIGH_PASS_HZ, ANALYSIS_SAMPLE_RATE),
+    createFilter('lowPass', LOW_PASS_HZ, ANALYSIS_SAMPLE_RATE),
+  ]);
   let historyDb: Float32Array = new Float32Array(0);
   let elapsedMs = 0;
   let speechStartMs = 0;
@@ -71,7 +83,7 @@ export function createEndpointDetector({
       if (state === 'ended') {
         return state;
       }
-      appendLevels(meter.pushSamples(samples).highPassedLevelsDb);
+      appendLevels(meter.pushSamples(samples));
       const speech = findUtterance(historyDb);
       if (speech) {
         const historyStartMs = elapsedMs - historyDb.length * LEVEL_FRAME_MS;
@@ -98,12 +110,12 @@ function findUtterance(levelsDb: Float32Array): FrameRange | null {
   if (!profile) {
     return null;
   }
-  const onsets = findFramesAbove(
-    levelsDb,
-    Math.max(MIN_ONSET_DB, profile.noiseFloorDb + ONSET_ABOVE_FLOOR_DB),
-    MIN_ONSET_MS / LEVEL_FRAME_MS,
+  const thresholdDb = Math.max(
+    MIN_VOWEL_DB,
+    profile.noiseFloorDb + VOWEL_ABOVE_FLOOR_DB,
+    profile.peakDb - VOWEL_BELOW_PEAK_DB,
   );
-  return onsets && findSpeechFrames(levelsDb, profile, LEVEL_FRAME_MS);
+  return findFramesAbove(levelsDb, thresholdDb, MIN_VOWEL_MS / LEVEL_FRAME_MS);
 }
 
 function getSilenceTimeoutMs(
@@ -112,6 +124,6 @@ function getSilenceTimeoutMs(
 ): number {
   const isComplete =
     expectedSpeechMs <= MAX_SENTENCE_MS &&
-    spokenMs >= MIN_COMPLETE_RATIO * expectedSpeechMs;
+    spokenMs + UNVOICED_EDGES_MS >= MIN_DURATION_RATIO * expectedSpeechMs;
   return isComplete ? END_SILENCE_MS : HESITATION_SILENCE_MS;
 }

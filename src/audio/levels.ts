@@ -1,5 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
 import { concatenateArrays } from './arrays';
+import type { BlockFilter } from './filters';
 
 export const LEVEL_FRAME_MS = 10;
 
@@ -8,12 +9,6 @@ export const MIN_LEVEL_DB = -120;
 
 const FRAME_SAMPLE_COUNT = (ANALYSIS_SAMPLE_RATE * LEVEL_FRAME_MS) / 1000;
 const MIN_POWER = 10 ** (MIN_LEVEL_DB / 10);
-
-/** Attenuates DC offset, hum and handling rumble, which are loud but are not speech. */
-const HIGH_PASS_HZ = 200;
-const HIGH_PASS_POLE = Math.exp(
-  (-2 * Math.PI * HIGH_PASS_HZ) / ANALYSIS_SAMPLE_RATE,
-);
 
 /** Converts a mean square amplitude to dBFS. NaN becomes MIN_LEVEL_DB. */
 export function convertPowerToDb(power: number): number {
@@ -38,45 +33,22 @@ export function measureFrameLevels(samples: Float32Array): Float32Array {
   return levelsDb;
 }
 
-export interface FrameLevels {
-  levelsDb: Float32Array;
-  highPassedLevelsDb: Float32Array;
-}
-
 export interface LevelMeter {
-  /** Measures the frames that samples completes, and keeps the remainder for the next call. */
-  pushSamples(samples: Float32Array): FrameLevels;
+  /** Returns the levels of the frames that samples completes, and keeps the remainder. */
+  pushSamples(samples: Float32Array): Float32Array;
 }
 
-/** Measures a stream. The levels do not depend on how the stream is split into buffers. */
-export function createLevelMeter(): LevelMeter {
+/** Measures a filtered stream. The levels do not depend on how it is split into buffers. */
+export function createLevelMeter(filters: BlockFilter[]): LevelMeter {
   let remainder = new Float32Array(0);
-  let previousInput = 0;
-  let previousOutput = 0;
-
-  function applyHighPassInPlace(samples: Float32Array): Float32Array {
-    for (let index = 0; index < samples.length; index++) {
-      const input = samples[index];
-      // `|| 0` keeps one NaN sample out of the filter state.
-      previousOutput =
-        HIGH_PASS_POLE * (previousOutput + input - previousInput) || 0;
-      previousInput = input;
-      samples[index] = previousOutput;
-    }
-    return samples;
-  }
-
   return {
     pushSamples(samples) {
       const pending = concatenateArrays([remainder, samples]);
       const end = pending.length - (pending.length % FRAME_SAMPLE_COUNT);
       const frames = pending.subarray(0, end);
       remainder = pending.slice(end);
-      const levelsDb = measureFrameLevels(frames);
-      return {
-        levelsDb,
-        highPassedLevelsDb: measureFrameLevels(applyHighPassInPlace(frames)),
-      };
+      filters.forEach(applyFilter => applyFilter(frames));
+      return measureFrameLevels(frames);
     },
   };
 }

@@ -14,9 +14,6 @@ const FFT_SIZE = 512;
 const MIN_FREQUENCY_HZ = 100;
 const MAX_FREQUENCY_HZ = 7000;
 
-/** Tilts the spectrum by 6 dB per octave, so that consonants count beside vowels. */
-const PRE_EMPHASIS = 0.97;
-
 const HOP_LENGTH = (ANALYSIS_SAMPLE_RATE * SPECTRUM_FRAME_MS) / 1000;
 const WINDOW_LENGTH = (ANALYSIS_SAMPLE_RATE * WINDOW_MS) / 1000;
 
@@ -101,10 +98,7 @@ function createMelFilter(band: number): MelFilter {
   const weights: number[] = [];
   for (let bin = firstBin; bin < high; bin++) {
     weights.push(
-      Math.min((bin - low) / (center - low), (high - bin) / (high - center)) *
-        (1 +
-          PRE_EMPHASIS ** 2 -
-          2 * PRE_EMPHASIS * Math.cos((2 * Math.PI * bin) / FFT_SIZE)),
+      Math.min((bin - low) / (center - low), (high - bin) / (high - center)),
     );
   }
   return { firstBin, weights };

@@ -1,4 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
+import { createFilter } from './filters';
+import { convertPowerToDb } from './levels';
 import type { Scheduler } from './scheduler';
 
 export const PITCH_FRAME_MS = 10;
@@ -13,7 +15,7 @@ const SAMPLE_RATE = ANALYSIS_SAMPLE_RATE / DECIMATION_FACTOR;
 
 /** The pass band excludes rumble below it, and formants and frication above it. */
 const HIGH_PASS_HZ = 70;
-const LOW_PASS_HZ = 600;
+const LOW_PASS_HZ = 800;
 
 /** Frame i is centered at i × PITCH_FRAME_MS, and its window is blocks i - 1 and i. */
 const BLOCK_LENGTH = (SAMPLE_RATE * PITCH_FRAME_MS) / 1000;
@@ -27,6 +29,10 @@ const PADDING_LENGTH = 2 * BLOCK_LENGTH;
 
 /** A frame this far below the loudest block is unvoiced, and is not correlated. */
 const SILENCE_BELOW_PEAK_DB = 30;
+
+/** A quiet frame needs a stronger correlation, since reverberation and hum are periodic too. */
+const QUIET_BELOW_PEAK_DB = 15;
+const QUIET_PENALTY_PER_DB = 0.03;
 
 /** A weaker correlation peak never wins against the unvoiced state. */
 const MIN_CORRELATION = 0.3;
@@ -59,14 +65,17 @@ export async function findPitchCandidates(
     samples.length / (BLOCK_LENGTH * DECIMATION_FACTOR),
   );
   const signal = await filterSignal(samples, frameCount, scheduler);
-  const minWindowEnergy =
-    2 * signal.peakBlockEnergy * 10 ** (-SILENCE_BELOW_PEAK_DB / 10);
   const candidates: PitchCandidate[][] = [];
   let previousProducts: number[] | null = null;
 
   await scheduler.forEachIndex(frameCount, frame => {
     const center = PADDING_LENGTH + frame * BLOCK_LENGTH;
-    if (getWindowEnergy(signal.cumulativeEnergy, center) <= minWindowEnergy) {
+    const meanBlockEnergy =
+      getWindowEnergy(signal.cumulativeEnergy, center) / 2;
+    const belowPeakDb = -convertPowerToDb(
+      meanBlockEnergy / signal.peakBlockEnergy,
+    );
+    if (belowPeakDb >= SILENCE_BELOW_PEAK_DB) {
       candidates.push([]);
       previousProducts = null;
       return;
@@ -78,7 +87,12 @@ export async function findPitchCandidates(
       signal.cumulativeEnergy,
       center,
     );
-    candidates.push(pickPeaks(correlations));
+    candidates.push(
+      pickPeaks(
+        correlations,
+        QUIET_PENALTY_PER_DB * Math.max(0, belowPeakDb - QUIET_BELOW_PEAK_DB),
+      ),
+    );
     previousProducts = products;
   });
   return candidates;
@@ -94,8 +108,8 @@ async function filterSignal(
     blockCount * BLOCK_LENGTH + 2 * PADDING_LENGTH,
   );
   const cumulativeEnergy = new Float64Array(values.length + 1);
-  const applyHighPass = createButterworthFilter('highPass', HIGH_PASS_HZ);
-  const applyLowPass = createButterworthFilter('lowPass', LOW_PASS_HZ);
+  const applyHighPass = createFilter('highPass', HIGH_PASS_HZ, SAMPLE_RATE);
+  const applyLowPass = createFilter('lowPass', LOW_PASS_HZ, SAMPLE_RATE);
   let peakBlockEnergy = 0;
 
   await scheduler.forEachIndex(blockCount, blockIndex => {
@@ -135,30 +149,6 @@ function decimateBlock(
         (samples[center - 3] + samples[center + 3]) || 0;
     center += DECIMATION_FACTOR;
   }
-}
-
-/** Returns a second-order filter that processes consecutive blocks in place. */
-function createButterworthFilter(
-  type: 'lowPass' | 'highPass',
-  cutoffHz: number,
-): (block: Float32Array) => void {
-  const tangent = Math.tan((Math.PI * cutoffHz) / SAMPLE_RATE);
-  const scale = 1 / (1 + Math.SQRT2 * tangent + tangent ** 2);
-  const b0 = type === 'lowPass' ? tangent ** 2 * scale : scale;
-  const b1 = type === 'lowPass' ? 2 * b0 : -2 * b0;
-  const a1 = 2 * (tangent ** 2 - 1) * scale;
-  const a2 = (1 - Math.SQRT2 * tangent + tangent ** 2) * scale;
-  let state1 = 0;
-  let state2 = 0;
-  return block => {
-    for (let index = 0; index < block.length; index++) {
-      const input = block[index];
-      const output = b0 * input + state1;
-      state1 = b1 * input - a1 * output + state2;
-      state2 = b0 * input - a2 * output;
-      block[index] = output;
-    }
-  };
 }
 
 function getWindowEnergy(
@@ -206,7 +196,7 @@ function normalizeCorrelations(
 }
 
 /** Refines each local maximum with a parabola, since whole lags are over a semitone apart. */
-function pickPeaks(correlations: number[]): PitchCandidate[] {
+function pickPeaks(correlations: number[], penalty: number): PitchCandidate[] {
   const peaks: PitchCandidate[] = [];
   for (let index = 1; index < correlations.length - 1; index++) {
     const value = correlations[index];
@@ -219,7 +209,9 @@ function pickPeaks(correlations: number[]): PitchCandidate[] {
       peaks.push({
         octave: Math.log2(pitchHz),
         strength:
-          height + STRENGTH_PER_OCTAVE * Math.log2(pitchHz / MAX_PITCH_HZ),
+          height -
+          penalty +
+          STRENGTH_PER_OCTAVE * Math.log2(pitchHz / MAX_PITCH_HZ),
       });
     }
   }

@@ -1,6 +1,7 @@
-import type { TimeRange } from '../types/audio';
+import { ANALYSIS_SAMPLE_RATE, type TimeRange } from '../types/audio';
 import { concatenateArrays } from './arrays';
-import { createLevelMeter, LEVEL_FRAME_MS, type FrameLevels } from './levels';
+import { createFilter } from './filters';
+import { createLevelMeter, LEVEL_FRAME_MS } from './levels';
 import { convertSamplesToMs } from './sampleTime';
 import {
   estimateLevelProfile,
@@ -14,6 +15,14 @@ const MIN_SILENCE_MS = 300;
 /** The silence that is kept next to the speech. */
 const PADDING_MS = 100;
 
+/** Attenuates DC offset, hum and handling rumble, which are loud but are not speech. */
+const HIGH_PASS_HZ = 200;
+
+interface FrameLevels {
+  levelsDb: Float32Array;
+  highPassedLevelsDb: Float32Array;
+}
+
 /**
  * Returns the range that trim keeps, or null when samples holds no speech.
  * thresholdDb is an upper bound: audio is removed only if it is below
@@ -23,7 +32,7 @@ export function findSpeechRange(
   samples: Float32Array,
   thresholdDb: number,
 ): TimeRange | null {
-  const levels = createLevelMeter().pushSamples(samples);
+  const levels = createChunkMeter()(samples);
   return findRangeInLevels(levels, samples.length, thresholdDb);
 }
 
@@ -32,12 +41,12 @@ export async function findSpeechRangeInChunks(
   chunks: Iterable<Promise<Float32Array>>,
   thresholdDb: number,
 ): Promise<TimeRange | null> {
-  const meter = createLevelMeter();
+  const measureChunk = createChunkMeter();
   const parts: FrameLevels[] = [];
   let sampleCount = 0;
   for (const chunk of chunks) {
     const samples = await chunk;
-    parts.push(meter.pushSamples(samples));
+    parts.push(measureChunk(samples));
     sampleCount += samples.length;
   }
   const levels = {
@@ -47,6 +56,17 @@ export async function findSpeechRangeInChunks(
     ),
   };
   return findRangeInLevels(levels, sampleCount, thresholdDb);
+}
+
+function createChunkMeter(): (samples: Float32Array) => FrameLevels {
+  const meter = createLevelMeter([]);
+  const highPassedMeter = createLevelMeter([
+    createFilter('highPass', HIGH_PASS_HZ, ANALYSIS_SAMPLE_RATE),
+  ]);
+  return samples => ({
+    levelsDb: meter.pushSamples(samples),
+    highPassedLevelsDb: highPassedMeter.pushSamples(samples),
+  });
 }
 
 function findRangeInLevels(

@@ -27,7 +27,7 @@ const WEAK_ABOVE_FLOOR_DB = 5;
 const WEAK_BELOW_PEAK_DB = 38;
 
 /** The longest closure of a stop consonant. */
-const MAX_GAP_MS = 150;
+const MAX_GAP_MS = 200;
 
 /** Returns null when no frame rises above the noise. */
 export function estimateLevelProfile(

@@ -11,7 +11,7 @@ import {
 } from './speechActivity';
 
 /** Energy and 6 cepstra. Higher cepstra describe the speaker more than the sound. */
-const CEPSTRUM_LENGTH = 7;
+const CEPSTRUM_LENGTH = 5;
 
 /** Spectral change depends less on the speaker than the spectrum does. */
 const DELTA_WEIGHT = 1.4;
