@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TabName } from '../types/library';
+
+export type RootStackParams = {
+  TopicList: undefined;
+  /** Without a topicId it creates a topic. */
+  TopicEditor: { topicId?: string };
+  /** `itemId` is a take, an exemplar or a segment to open on `tab`. */
+  TopicDetail: { topicId: string; tab?: TabName; itemId?: string };
+  VideoSearch: { url: string; phrase: string };
+  Search: undefined;
+  Storage: undefined;
+  TopicStorage: { topicId: string };
+  BulkTrim: undefined;
+  Backup: undefined;
+  Settings: undefined;
+  Tags: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+export type RootNavigation = ScreenProps<keyof RootStackParams>['navigation'];

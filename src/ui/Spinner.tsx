@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { ColorName } from '../design/colors';
+import { useColors } from '../design/theme';
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: 'small' | 'large';
+}
+
+/** Hidden from screen readers, since a text beside it always names the work. */
+export function Spinner({
+  color = 'secondaryText',
+  size = 'small',
+}: SpinnerProps): ReactElement {
+  return (
+    <ActivityIndicator aria-hidden size={size} color={useColors()[color]} />
+  );
+}
