@@ -7,6 +7,7 @@ import {
   getIntendedText,
 } from '../../src/storage/queries';
 import { splitSentences } from '../../src/text/sentences';
+import type { AudioItem } from '../../src/types/library';
 import { getBaseName } from '../../test/fakes/fileTree';
 
 /** Returns the text that the learner is asked to say in the capture at `path`. */
@@ -26,19 +27,18 @@ export async function readCaptureText(
     : splitSentences(text)[capture.sentenceIndex];
 }
 
-/** Returns the intended text and duration of the stored item whose file is at `path`. */
-export async function readItemText(
+/** Returns the stored item whose file is at `path`, with its intended text. */
+export async function readStoredItem(
   storage: StorageDevices,
   path: string,
-): Promise<{ text: string; durationMs: number } | null> {
+): Promise<{ item: AudioItem; text: string } | null> {
   const { library } = await openLibrary(storage);
   for (const topicData of library.topics) {
     const item = [...topicData.recordings, ...topicData.exemplars].find(
       ({ filePath }) => path.endsWith(filePath),
     );
     if (item) {
-      const text = getIntendedText(topicData, item);
-      return { text, durationMs: item.durationMs };
+      return { item, text: getIntendedText(topicData, item) };
     }
   }
   return null;

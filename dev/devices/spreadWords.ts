@@ -1,4 +1,5 @@
 import { LEVEL_FRAME_MS, measureFrameLevels } from '../../src/audio/levels';
+import { splitWords } from '../../src/text/tokens';
 import { divideTimeRange } from '../../src/text/wordTiming';
 import type { TimedWord, TimeRange } from '../../src/types/audio';
 
@@ -6,6 +7,8 @@ const MIN_SPEECH_DB = -55;
 const SPEECH_BELOW_PEAK_DB = 30;
 /** A shorter silence is the closure of a stop consonant. */
 const MIN_PAUSE_MS = 150;
+/** A pause moves this far to follow a punctuation mark. */
+const PUNCTUATION_BONUS_MS = 800;
 
 function findPhrases(samples: Float32Array): TimeRange[] {
   const levelsDb = measureFrameLevels(samples);
@@ -62,7 +65,9 @@ function spreadOverPhrases(words: string[], phrases: TimeRange[]): TimedWord[] {
   );
   const wordIndex = findBestSplit(
     words.length,
-    index => -Math.abs(evenWords[index].startMs - sumDurations(firstPhrases)),
+    index =>
+      (/[.,;:?!]$/.test(words[index - 1]) ? PUNCTUATION_BONUS_MS : 0) -
+      Math.abs(evenWords[index].startMs - sumDurations(firstPhrases)),
   );
   return [
     ...spreadOverPhrases(words.slice(0, wordIndex), firstPhrases),
@@ -70,7 +75,7 @@ function spreadOverPhrases(words: string[], phrases: TimeRange[]): TimedWord[] {
   ];
 }
 
-/** Times `words` over the speech in 16 kHz `samples`. Returns none when there is no speech. */
+/** Times `words` over the speech in 16 kHz `samples`, and drops their punctuation. Returns none for silence. */
 export function spreadWords(
   words: string[],
   samples: Float32Array,
@@ -78,5 +83,8 @@ export function spreadWords(
   const phrases = findPhrases(samples);
   return words.length === 0 || phrases.length === 0
     ? []
-    : spreadOverPhrases(words, phrases);
+    : spreadOverPhrases(words, phrases).map(word => ({
+        ...word,
+        text: splitWords(word.text).join(' '),
+      }));
 }

@@ -1,4 +1,5 @@
 import type { StorageDevices } from '../../src/storage/cleanup';
+import { isExemplar } from '../../src/storage/queries';
 import { splitWords } from '../../src/text/tokens';
 import type { Timer } from '../../src/types/devices';
 import { getAudioDurationMs } from '../../test/fakes/audioFile';
@@ -9,11 +10,11 @@ import {
 } from '../../test/fakes/transcriber';
 import { decodeWav } from '../../test/fixtures/decodeWav';
 import type { BrowserDecoder } from './decoder';
-import { readItemText } from './intendedText';
+import { readStoredItem } from './intendedText';
 import { spreadWords } from './spreadWords';
 
 export interface BrowserTranscriber extends FakeTranscriber {
-  /** Maps an intended word to the word that is recognized instead. */
+  /** Maps an intended word to the word that is recognized instead in a recording. */
   misheardWords: Map<string, string>;
 }
 
@@ -33,12 +34,18 @@ export function createBrowserTranscriber(
   /** A chunk of a long file gets the words in proportion to its position and duration. */
   async function readChunkWords(chunkPath: string): Promise<string[]> {
     const range = decoder.lastDecodedRange;
-    const item = range && (await readItemText(storage, range.path));
-    if (!item) {
+    const stored = range && (await readStoredItem(storage, range.path));
+    if (!stored) {
       return [];
     }
     const chunk = decodeWav(storage.fileSystem.getFileBytes(chunkPath));
-    const words = splitWords(item.text);
+    const { item, text } = stored;
+    const heardText = isExemplar(item)
+      ? text
+      : text.replace(/\p{L}+/gu, word => misheardWords.get(word) ?? word);
+    const words = heardText
+      .split(/\s+/)
+      .filter(word => splitWords(word).length > 0);
     const getIndex = (timeMs: number): number =>
       Math.round((words.length * timeMs) / item.durationMs);
     return words.slice(
@@ -50,8 +57,7 @@ export function createBrowserTranscriber(
   return Object.assign(fake, {
     misheardWords,
     async transcribeFile(path: string) {
-      const words = await readChunkWords(path);
-      fake.words = words.map(word => misheardWords.get(word) ?? word);
+      fake.words = await readChunkWords(path);
       return transcribeFile(path);
     },
   });
