@@ -52,6 +52,19 @@ function collectProblems(page: Page, origin: string): string[] {
   return problems;
 }
 
+/** Rejects at the first page error, instead of waiting for the timeout. */
+function loadPreview(page: Page, url: URL): Promise<void> {
+  // The root holds only a notice until the app has rendered.
+  const app = page.locator('#root > :not(.notice)').first();
+  return new Promise((resolve, reject) => {
+    page.once('pageerror', reject);
+    page
+      .goto(url.href)
+      .then(() => app.waitFor({ state: 'attached' }))
+      .then(resolve, reject);
+  });
+}
+
 /** Opens the preview in a new browser with empty storage, and waits until the scenario is seeded. */
 export async function openPreview({
   scenario = 'default',
@@ -92,10 +105,7 @@ export async function openPreview({
         'navigator.mediaDevices.enumerateDevices = async () => []',
       );
     }
-    await page.goto(url.href);
-    await page.locator('#root > :not(.notice)').first().waitFor({
-      state: 'attached',
-    });
+    await loadPreview(page, url);
   } catch (error) {
     await close();
     throw error;
