@@ -20,6 +20,7 @@ export interface DeletionSummary {
   attemptCount: number;
   /** The Focus clips that go with their exemplar, out of segments that remain. */
   clipCount: number;
+  starredCount: number;
   freedBytes: number;
 }
 
@@ -58,13 +59,6 @@ export function getLibraryBytes({ topics }: Library): number {
   return getTotalUsage(topics).totalBytes;
 }
 
-export function sortTopicsBySize(topics: TopicData[]): TopicData[] {
-  return [...topics].sort(
-    (first, second) =>
-      getTopicUsage(second).totalBytes - getTopicUsage(first).totalBytes,
-  );
-}
-
 export function listUnstarredTakeIds(topicData: TopicData): string[] {
   return listTakes(topicData)
     .filter(({ starred }) => !starred)
@@ -94,6 +88,8 @@ export function summarizeDeletion(
     segmentCount: segments.length,
     attemptCount: recordings.length - takeCount,
     clipCount: dependentClips.length,
+    starredCount: [...recordings, ...exemplars].filter(({ starred }) => starred)
+      .length,
     freedBytes: sumBytes([
       ...recordings,
       ...exemplars,

@@ -22,7 +22,7 @@ export interface BulkOptions {
   onProgress(progress: BulkProgress): void;
 }
 
-interface BulkOutcome extends BulkProgress {
+export interface BulkOutcome extends BulkProgress {
   status: 'completed' | 'cancelled' | 'disk_full';
 }
 
