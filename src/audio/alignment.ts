@@ -1,6 +1,6 @@
 import type { MatchQuality, TimedWord } from '../types/audio';
 import { findAlignmentPath, type PathPoint } from './alignmentPath';
-import { getMean } from './arrays';
+import { concatenateArrays, getMean } from './arrays';
 import { SPECTRUM_FRAME_MS } from './melSpectrogram';
 import { convertMsToSamples, convertSamplesToMs } from './sampleTime';
 import { createScheduler, type Scheduler } from './scheduler';
@@ -10,8 +10,15 @@ import { extractSpeechFrames, type SpeechFrame } from './speechFeatures';
 const MAX_ALIGNED_COST = 0.59;
 const MIN_MISMATCH_COST = 0.65;
 
+/** The mean cost of a word or two varies widely, so a mismatch needs more evidence. */
+const MAX_SHORT_REFERENCE_MS = 1000;
+const MIN_SHORT_MISMATCH_COST = 0.75;
+
 /** Audio kept around the reference words, from which their noise floor is estimated. */
 const REFERENCE_MARGIN_MS = 200;
+
+/** Silence added around that audio, since a one-word clip has no noise floor of its own. */
+const REFERENCE_PADDING_MS = 100;
 
 /** Speech whose word timings are known. */
 export interface WordReference {
@@ -54,7 +61,7 @@ export async function alignWords(
   }
   return {
     words: readWordTimings(reference.words, path, durationMs),
-    matchQuality: classifyMatch(path, frames),
+    matchQuality: classifyMatch(measureMeanCost(path, frames), reference.words),
   };
 }
 
@@ -71,15 +78,18 @@ async function extractWordFrames(
   { samples, words }: WordReference,
   scheduler: Scheduler,
 ): Promise<SpeechFrame[][] | null> {
-  const firstFrame = Math.max(
+  const startFrame = Math.max(
     0,
     convertMsToFrames(words[0].startMs - REFERENCE_MARGIN_MS),
   );
+  const excerpt = samples.subarray(
+    convertMsToSamples(startFrame * SPECTRUM_FRAME_MS),
+    convertMsToSamples(words[words.length - 1].endMs + REFERENCE_MARGIN_MS),
+  );
+  const padding = new Float32Array(convertMsToSamples(REFERENCE_PADDING_MS));
+  const firstFrame = startFrame - convertMsToFrames(REFERENCE_PADDING_MS);
   const frames = await extractSpeechFrames(
-    samples.subarray(
-      convertMsToSamples(firstFrame * SPECTRUM_FRAME_MS),
-      convertMsToSamples(words[words.length - 1].endMs + REFERENCE_MARGIN_MS),
-    ),
+    concatenateArrays([padding, excerpt, padding]),
     scheduler,
   );
   if (!frames) {
@@ -132,17 +142,20 @@ function spreadWordsEvenly(
 }
 
 /** Silent pauses are left out, so that padding does not improve the match. */
-function classifyMatch(path: PathPoint[], frames: SpeechFrame[]): MatchQuality {
-  const meanCost = getMean(
-    path
-      .filter(
-        ({ wordIndex }, frame) =>
-          wordIndex !== null || frames[frame].loudness > 0.5,
-      )
-      .map(({ cost }) => cost),
+function measureMeanCost(path: PathPoint[], frames: SpeechFrame[]): number {
+  const spokenPoints = path.filter(
+    ({ wordIndex }, frame) =>
+      wordIndex !== null || frames[frame].loudness > 0.5,
   );
+  return getMean(spokenPoints.map(({ cost }) => cost));
+}
+
+function classifyMatch(meanCost: number, words: TimedWord[]): MatchQuality {
   if (meanCost < MAX_ALIGNED_COST) {
     return 'aligned';
   }
-  return meanCost > MIN_MISMATCH_COST ? 'mismatch' : 'approximate';
+  const isShort =
+    words[words.length - 1].endMs - words[0].startMs < MAX_SHORT_REFERENCE_MS;
+  const mismatchCost = isShort ? MIN_SHORT_MISMATCH_COST : MIN_MISMATCH_COST;
+  return meanCost > mismatchCost ? 'mismatch' : 'approximate';
 }

@@ -4,9 +4,7 @@ import { computeDotProduct, type SpeechFrame } from './speechFeatures';
 // Costs are in units of cosine distance: 0 for equal frames, about 1 for unrelated ones.
 
 /** The cost of advancing by 0, 1, 2 or 3 reference frames in one recording frame. */
-const STAY_COST = 0.1;
-const SKIP_COST = 0.4;
-const ADVANCE_COSTS = [STAY_COST, 0, SKIP_COST, 4 * SKIP_COST];
+const ADVANCE_COSTS = [0.1, 0, 0.4, 1.6];
 
 /** Keeps the closure of a stop consonant from becoming a pause between words. */
 const PAUSE_ENTRY_COST = 0.8;
@@ -15,11 +13,11 @@ const PAUSE_ENTRY_COST = 0.8;
 const SILENT_PAUSE_COST = 0.1;
 const LOUD_PAUSE_COST = 1.2;
 
-/** A path that costs this much more than the best one leaves the band. */
-const BEAM_COST = 40;
+/** A path this much costlier than the best leaves the band. It outlasts a repeated sentence. */
+const BEAM_COST = 120;
 
-/** Bounds time and memory per frame: 4 s of the reference on each side of the best path. */
-const MAX_BAND_RADIUS = 200;
+/** Bounds time and memory per frame: 8 s of the reference on each side of the best path. */
+const MAX_BAND_RADIUS = 400;
 
 /** A reference frame of a word, or the optional pause before, between or after the words. */
 interface State {

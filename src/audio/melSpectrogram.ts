@@ -14,6 +14,9 @@ const FFT_SIZE = 512;
 const MIN_FREQUENCY_HZ = 100;
 const MAX_FREQUENCY_HZ = 7000;
 
+/** Float files may exceed full scale, but a larger sample is corrupt and would overflow. */
+const MAX_AMPLITUDE = 1e6;
+
 const HOP_LENGTH = (ANALYSIS_SAMPLE_RATE * SPECTRUM_FRAME_MS) / 1000;
 const WINDOW_LENGTH = (ANALYSIS_SAMPLE_RATE * WINDOW_MS) / 1000;
 
@@ -72,8 +75,9 @@ function copyWindow(
   const start = frame * HOP_LENGTH - (WINDOW_LENGTH - HOP_LENGTH) / 2;
   for (let index = 0; index < WINDOW_LENGTH; index++) {
     const sample = samples[start + index];
-    // An index beyond either end of samples gives NaN, which `|| 0` replaces.
-    output[index] = sample * HAMMING_WINDOW[index] || 0;
+    // The test also fails for NaN, and beyond either end of samples.
+    const isValid = sample > -MAX_AMPLITUDE && sample < MAX_AMPLITUDE;
+    output[index] = isValid ? sample * HAMMING_WINDOW[index] : 0;
   }
 }
 

@@ -17,6 +17,9 @@ const MAX_EXEMPLAR_GAP_MS = 150;
 /** Relative to the take's own pace, so that slow speech does not make every word long. */
 const MIN_LONGER_WORD_RATIO = 2;
 
+/** The extra length must include voicing, or it may be a breath after the word. */
+const MIN_EXTRA_VOICED_MS = 120;
+
 const MIN_PACE_RATIO = 1.5;
 
 /** A ratio between short durations can come from the error of the word boundaries alone. */
@@ -105,12 +108,16 @@ function findLongerWord(words: WordIntonation[]): Observation | null {
   );
   const paceRatio = Math.max(1, getPercentile(ratios, 50));
   const wordIndex = findLargestIndex(
-    words.map((word, index) =>
-      ratios[index] >= MIN_LONGER_WORD_RATIO * paceRatio
-        ? getDurationMs(word.takeRange) -
-          paceRatio * getDurationMs(word.exemplarRange)
-        : 0,
-    ),
+    words.map((word, index) => {
+      const extraVoicedMs =
+        getVoicedMs(word.takeRange, word.takeSemitones) -
+        getVoicedMs(word.exemplarRange, word.exemplarSemitones);
+      const isLonger =
+        ratios[index] >= MIN_LONGER_WORD_RATIO * paceRatio &&
+        extraVoicedMs >= MIN_EXTRA_VOICED_MS;
+      const expectedMs = paceRatio * getDurationMs(word.exemplarRange);
+      return isLonger ? getDurationMs(word.takeRange) - expectedMs : 0;
+    }),
     MIN_DURATION_DIFFERENCE_MS,
   );
   return wordIndex === null ? null : { kind: 'longer_word', wordIndex };
@@ -134,6 +141,11 @@ function findPaceDifference(words: WordIntonation[]): Observation | null {
 
 function getDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs;
+}
+
+function getVoicedMs(range: TimeRange, contour: Contour): number {
+  const voicedCount = contour.filter(point => point !== null).length;
+  return (getDurationMs(range) * voicedCount) / contour.length;
 }
 
 /** Returns the index of the largest value, or null when it is below minValue. */

@@ -1,7 +1,9 @@
 import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
+import { getPercentile } from './arrays';
 import { createFilter } from './filters';
 import { convertPowerToDb } from './levels';
 import type { Scheduler } from './scheduler';
+import { estimateLevelProfile } from './speechActivity';
 
 export const PITCH_FRAME_MS = 10;
 
@@ -27,11 +29,11 @@ const MAX_LAG = Math.ceil(SAMPLE_RATE / MIN_PITCH_HZ) + 1;
 /** Zeros around the signal, so that no window needs a bounds check. */
 const PADDING_LENGTH = 2 * BLOCK_LENGTH;
 
-/** A frame this far below the loudest block is unvoiced, and is not correlated. */
-const SILENCE_BELOW_PEAK_DB = 30;
+/** A frame this far below the peak level is unvoiced, and is not correlated. */
+const SILENCE_BELOW_PEAK_DB = 28;
 
 /** A quiet frame needs a stronger correlation, since reverberation and hum are periodic too. */
-const QUIET_BELOW_PEAK_DB = 15;
+const QUIET_BELOW_PEAK_DB = 12;
 const QUIET_PENALTY_PER_DB = 0.03;
 
 /** A weaker correlation peak never wins against the unvoiced state. */
@@ -53,7 +55,7 @@ interface FilteredSignal {
   values: Float32Array;
   /** Element i is the energy of values[0] to values[i - 1]. */
   cumulativeEnergy: Float64Array;
-  peakBlockEnergy: number;
+  blockLevelsDb: Float32Array;
 }
 
 /** Returns the strongest periodicities of each frame: none for a silent frame. */
@@ -65,6 +67,10 @@ export async function findPitchCandidates(
     samples.length / (BLOCK_LENGTH * DECIMATION_FACTOR),
   );
   const signal = await filterSignal(samples, frameCount, scheduler);
+  // A steady signal has no profile, and any of its blocks gives its level.
+  const peakDb =
+    estimateLevelProfile(signal.blockLevelsDb)?.peakDb ??
+    getPercentile(signal.blockLevelsDb, 50);
   const candidates: PitchCandidate[][] = [];
   let previousProducts: number[] | null = null;
 
@@ -72,9 +78,7 @@ export async function findPitchCandidates(
     const center = PADDING_LENGTH + frame * BLOCK_LENGTH;
     const meanBlockEnergy =
       getWindowEnergy(signal.cumulativeEnergy, center) / 2;
-    const belowPeakDb = -convertPowerToDb(
-      meanBlockEnergy / signal.peakBlockEnergy,
-    );
+    const belowPeakDb = peakDb - convertPowerToDb(meanBlockEnergy);
     if (belowPeakDb >= SILENCE_BELOW_PEAK_DB) {
       candidates.push([]);
       previousProducts = null;
@@ -87,12 +91,9 @@ export async function findPitchCandidates(
       signal.cumulativeEnergy,
       center,
     );
-    candidates.push(
-      pickPeaks(
-        correlations,
-        QUIET_PENALTY_PER_DB * Math.max(0, belowPeakDb - QUIET_BELOW_PEAK_DB),
-      ),
-    );
+    const penalty =
+      QUIET_PENALTY_PER_DB * Math.max(0, belowPeakDb - QUIET_BELOW_PEAK_DB);
+    candidates.push(pickPeaks(correlations, penalty));
     previousProducts = products;
   });
   return candidates;
@@ -110,7 +111,7 @@ async function filterSignal(
   const cumulativeEnergy = new Float64Array(values.length + 1);
   const applyHighPass = createFilter('highPass', HIGH_PASS_HZ, SAMPLE_RATE);
   const applyLowPass = createFilter('lowPass', LOW_PASS_HZ, SAMPLE_RATE);
-  let peakBlockEnergy = 0;
+  const blockLevelsDb = new Float32Array(blockCount);
 
   await scheduler.forEachIndex(blockCount, blockIndex => {
     const start = PADDING_LENGTH + blockIndex * BLOCK_LENGTH;
@@ -123,14 +124,13 @@ async function filterSignal(
       energy += block[index] * block[index];
       cumulativeEnergy[start + index + 1] = energy;
     }
-    peakBlockEnergy = Math.max(
-      peakBlockEnergy,
+    blockLevelsDb[blockIndex] = convertPowerToDb(
       energy - cumulativeEnergy[start],
     );
   });
   const end = values.length - PADDING_LENGTH;
   cumulativeEnergy.fill(cumulativeEnergy[end], end);
-  return { values, cumulativeEnergy, peakBlockEnergy };
+  return { values, cumulativeEnergy, blockLevelsDb };
 }
 
 /** Keeps every fourth sample behind a triangular anti-aliasing filter. */

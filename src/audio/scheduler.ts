@@ -2,7 +2,7 @@
  * A yield costs up to one display frame on a phone, so shorter slices would
  * mostly wait. Two analyses at once still hold the thread for under 50 ms.
  */
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 15;
 
 /** Shares one time slice among all the loops of an analysis. */
 export interface Scheduler {

@@ -10,8 +10,11 @@ import {
   getWeakThresholdDb,
 } from './speechActivity';
 
-/** Energy and 6 cepstra. Higher cepstra describe the speaker more than the sound. */
-const CEPSTRUM_LENGTH = 5;
+/** Energy and 9 cepstra. */
+const CEPSTRUM_LENGTH = 10;
+
+/** Order n has weight 1 / (1 + n × this), since fine detail describes the speaker more than the sound. */
+const WEIGHT_DECAY_PER_ORDER = 0.3;
 
 /** Spectral change depends less on the speaker than the spectrum does. */
 const DELTA_WEIGHT = 1.4;
@@ -19,10 +22,11 @@ const DELTA_WEIGHT = 1.4;
 /** A floor under each band, so that digital silence resembles a quiet room. */
 const BAND_FLOOR_BELOW_PEAK_DB = 55;
 
-/** The rise above the silence threshold over which loudness goes from 0 to 1. */
-const LOUDNESS_RANGE_DB = 12;
+/** Breath and reverberation are about this far below the peak, and belong to a pause. */
+const BREATH_BELOW_PEAK_DB = 32;
 
-const LOUDNESS_OFFSET_DB = 0;
+/** The rise above breath or noise over which loudness goes from 0 to 1. */
+const LOUDNESS_RANGE_DB = 12;
 
 export interface SpeechFrame {
   /** A unit vector of normalized cepstra and their deltas. */
@@ -42,6 +46,14 @@ const DCT_BASIS = Array.from({ length: CEPSTRUM_LENGTH }, (_row, order) =>
   ),
 );
 
+const CEPSTRUM_WEIGHTS = DCT_BASIS.map(
+  (_, order) => 1 / (1 + order * WEIGHT_DECAY_PER_ORDER),
+);
+const FEATURE_WEIGHTS = [
+  ...CEPSTRUM_WEIGHTS,
+  ...CEPSTRUM_WEIGHTS.map(weight => weight * DELTA_WEIGHT),
+];
+
 /** Describes each frame independently of gain, microphone and voice. Returns null without speech. */
 export async function extractSpeechFrames(
   samples: Float32Array,
@@ -57,6 +69,7 @@ export async function extractSpeechFrames(
   }
   const floorPower = 10 ** ((profile.peakDb - BAND_FLOOR_BELOW_PEAK_DB) / 10);
   const silenceDb = getWeakThresholdDb(profile);
+  const pauseDb = Math.max(silenceDb, profile.peakDb - BREATH_BELOW_PEAK_DB);
 
   const cepstra: number[][] = [];
   await scheduler.forEachIndex(levelsDb.length, frame => {
@@ -64,8 +77,7 @@ export async function extractSpeechFrames(
   });
   const frames: SpeechFrame[] = [];
   await scheduler.forEachIndex(levelsDb.length, frame => {
-    const loudness =
-      (levelsDb[frame] - silenceDb - LOUDNESS_OFFSET_DB) / LOUDNESS_RANGE_DB;
+    const loudness = (levelsDb[frame] - pauseDb) / LOUDNESS_RANGE_DB;
     frames.push({
       features: [...cepstra[frame], ...computeDeltas(cepstra, frame)],
       loudness: Math.min(1, Math.max(0, loudness)),
@@ -74,7 +86,7 @@ export async function extractSpeechFrames(
 
   // Statistics that included silence would depend on how much of it a recording has.
   const distributions = await measureDistributions(
-    frames.filter(({ loudness }) => loudness > 0),
+    frames.filter((_, frame) => levelsDb[frame] > silenceDb),
     scheduler,
   );
   await scheduler.forEachIndex(frames.length, frame => {
@@ -120,7 +132,7 @@ async function measureDistributions(
   scheduler: Scheduler,
 ): Promise<Distribution[]> {
   const distributions: Distribution[] = [];
-  await scheduler.forEachIndex(2 * CEPSTRUM_LENGTH, dimension => {
+  await scheduler.forEachIndex(FEATURE_WEIGHTS.length, dimension => {
     let sum = 0;
     let squareSum = 0;
     for (const { features } of frames) {
@@ -141,8 +153,7 @@ function normalizeFeatures(
 ): number[] {
   const scores = features.map((value, dimension) => {
     const { mean, deviation } = distributions[dimension];
-    const weight = dimension < CEPSTRUM_LENGTH ? 1 : DELTA_WEIGHT;
-    return (weight * (value - mean)) / deviation;
+    return (FEATURE_WEIGHTS[dimension] * (value - mean)) / deviation;
   });
   const norm = Math.sqrt(computeDotProduct(scores, scores)) || 1;
   return scores.map(score => score / norm);
