@@ -8,8 +8,9 @@ import { listFiles, listMatches, readText, resolvePath } from './project';
 
 const APP_DIRECTORY = 'ios/Sayback';
 
-/** iOS ends the app when it uses one of these capabilities without the text. */
-const USAGE_KEYS = [
+/** iOS terminates the app when one of these is missing. */
+const REQUIRED_KEYS = [
+  'UIApplicationSceneManifest',
   'NSMicrophoneUsageDescription',
   'NSSpeechRecognitionUsageDescription',
 ];
@@ -74,7 +75,7 @@ function checkXcodeProject(iosVersion: string): number {
 
 function checkPlists(): void {
   const info = plist.parse(readText(APP_DIRECTORY, 'Info.plist'));
-  for (const key of USAGE_KEYS) {
+  for (const key of REQUIRED_KEYS) {
     assert(info[key], `Info.plist lacks ${key}`);
   }
   assert.deepEqual([...info.UIAppFonts].sort(), listFontNames());
