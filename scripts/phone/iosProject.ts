@@ -25,7 +25,7 @@ function listFontNames(): string[] {
 function checkPodfile(): string {
   const [version] = listMatches(
     readText('ios/Podfile'),
-    /platform :ios, '(.+)'/g,
+    /^deployment_target = '(.+)'/gm,
   );
   for (const { name, platforms } of listLinkedPackages()) {
     const podspec = platforms.ios ? readText(platforms.ios.podspecPath) : '';
