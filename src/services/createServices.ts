@@ -1,5 +1,9 @@
 import { createLibraryStore } from '../storage/libraryStore';
 import type { DeviceServices } from '../types/devices';
+import {
+  createBackupService,
+  type BackupService,
+} from './backup/backupService';
 import type { ServiceContext } from './context';
 import { createNotices } from './notices';
 import {
@@ -18,6 +22,7 @@ import { createWakeLock, type WakeLock } from './wakeLock';
 
 /** The context, and the services that hold state. Other use cases are functions of the context. */
 export interface Services extends ServiceContext {
+  backup: BackupService;
   playback: PlaybackService;
   recording: RecordingService;
   transcription: TranscriptionQueue;
@@ -34,10 +39,11 @@ export function createServices(devices: DeviceServices): Services {
   const wakeLock = createWakeLock(devices.keepAwake);
   const playback = createPlaybackService(context, wakeLock);
   const transcription = createTranscriptionQueue(context);
-  const recording = createRecordingService(context, {
-    playback,
-    transcription,
-    wakeLock,
-  });
-  return { ...context, playback, recording, transcription, wakeLock };
+  const dependencies = { playback, transcription, wakeLock };
+  return {
+    ...context,
+    ...dependencies,
+    recording: createRecordingService(context, dependencies),
+    backup: createBackupService(context, dependencies),
+  };
 }
