@@ -1,14 +1,18 @@
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+
+function toDayIndex(time: Moment): number {
+  return Math.floor((time.valueOf() + time.utcOffset() * MINUTE_MS) / DAY_MS);
+}
 
 /**
  * Returns the local calendar date of `timeMs` as days since 1970-01-01.
  * Consecutive dates differ by 1, also when a DST change shortens one of them.
  */
 export function getDayIndex(timeMs: number): number {
-  return Math.floor((timeMs + moment(timeMs).utcOffset() * MINUTE_MS) / DAY_MS);
+  return toDayIndex(moment(timeMs));
 }
 
 /** Returns the number of `timesMs` on each local date, by day index. */
@@ -19,12 +23,12 @@ export function countByDay(timesMs: number[]): Map<number, number> {
   let endIndex = 0;
   while (endIndex < sortedTimesMs.length) {
     const startIndex = endIndex++;
-    const timeMs = sortedTimesMs[startIndex];
-    const dayEndMs = moment(timeMs).endOf('day').valueOf();
+    const dayEnd = moment(sortedTimesMs[startIndex]).endOf('day');
+    const dayEndMs = dayEnd.valueOf();
     while (sortedTimesMs[endIndex] <= dayEndMs) {
       endIndex++;
     }
-    counts.set(getDayIndex(timeMs), endIndex - startIndex);
+    counts.set(toDayIndex(dayEnd), endIndex - startIndex);
   }
   return counts;
 }

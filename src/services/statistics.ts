@@ -61,7 +61,10 @@ export function getLibraryStatistics(
   const summaries = library.topics.map(({ recordings }) =>
     summarizeRecordings(recordings),
   );
-  const timesMs = summaries.flatMap(summary => summary.timesMs);
+  // Without a JIT, concat copies in bulk and flatMap element by element.
+  const timesMs = ([] as number[]).concat(
+    ...summaries.map(summary => summary.timesMs),
+  );
   const countsByDay = countByDay(timesMs);
   const todayIndex = getDayIndex(nowMs);
   const firstDayIndex = todayIndex - ACTIVITY_DAY_COUNT + 1;
