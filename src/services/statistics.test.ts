@@ -10,7 +10,7 @@ import { countTakesToday, getLibraryStatistics } from './statistics';
 declare function setTimeZone(timeZone: string): void;
 
 // DST starts there on 2026-03-08. Date.parse reads a time without an offset as local.
-beforeAll(() => setTimeZone('America/New_York'));
+setTimeZone('America/New_York');
 
 function buildTopicWithTakes(...timeTexts: string[]) {
   return buildTopicData({

@@ -8,7 +8,7 @@ import { findFirstAndLatestTakes, getTopicProgress } from './topicProgress';
 
 declare function setTimeZone(timeZone: string): void;
 
-beforeAll(() => setTimeZone('America/New_York'));
+setTimeZone('America/New_York');
 
 /** Returns 00:30 on the day `dayCount` days before 2026-03-10, two days after DST starts. */
 function getTimeDaysAgo(dayCount: number) {
