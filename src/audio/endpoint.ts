@@ -30,8 +30,11 @@ const LOW_PASS_HZ = 1000;
 /** A vowel is above the room's noise, near the speaker's own peak, and longer than a click. */
 const VOWEL_ABOVE_FLOOR_DB = 8;
 const VOWEL_BELOW_PEAK_DB = 20;
-const MIN_VOWEL_DB = -60;
 const MIN_VOWEL_MS = 70;
+
+/** A faint sound must rise further above the noise, since a quiet room is full of rustles. */
+const FAINT_DB = -48;
+const FAINT_VOWEL_ABOVE_FLOOR_DB = 18;
 
 /** Bounds the work per buffer, and lets the noise floor follow the room. */
 const HISTORY_MS = 6000;
@@ -111,7 +114,7 @@ function findUtterance(levelsDb: Float32Array): FrameRange | null {
     return null;
   }
   const thresholdDb = Math.max(
-    MIN_VOWEL_DB,
+    Math.min(FAINT_DB, profile.noiseFloorDb + FAINT_VOWEL_ABOVE_FLOOR_DB),
     profile.noiseFloorDb + VOWEL_ABOVE_FLOOR_DB,
     profile.peakDb - VOWEL_BELOW_PEAK_DB,
   );

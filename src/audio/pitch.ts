@@ -5,7 +5,7 @@ import { createScheduler, type Scheduler } from './scheduler';
 export { PITCH_FRAME_MS } from './pitchCandidates';
 
 /** The strength of the unvoiced state: a weaker candidate needs support from its neighbors. */
-const VOICING_THRESHOLD = 0.4;
+const VOICING_THRESHOLD = 0.35;
 
 /** Transition costs, in units of strength. The voice moves smoothly and seldom switches. */
 const COST_PER_OCTAVE = 0.5;

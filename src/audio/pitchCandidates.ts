@@ -34,7 +34,7 @@ const SILENCE_BELOW_PEAK_DB = 28;
 
 /** A quiet frame needs a stronger correlation, since reverberation and hum are periodic too. */
 const QUIET_BELOW_PEAK_DB = 12;
-const QUIET_PENALTY_PER_DB = 0.03;
+const QUIET_PENALTY_PER_DB = 0.04;
 
 /** A weaker correlation peak never wins against the unvoiced state. */
 const MIN_CORRELATION = 0.3;
