@@ -1,7 +1,7 @@
 import '../../test/native/mockLibraries';
 import { timer } from './timer';
 
-test.each([1000, 3600000])(
+test.each([50, 1000, 3600000])(
   'cancels only the chosen timeout of %d ms',
   delayMs => {
     const firedNames: string[] = [];
