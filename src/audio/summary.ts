@@ -1,5 +1,8 @@
-import { measureFrameLevels } from './levels';
+import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
+import { createFilter } from './filters';
+import { createLevelMeter, LEVEL_FRAME_MS, measureFrameLevels } from './levels';
 import { encodePeaks, PEAK_COUNT } from './peaks';
+import { estimateLevelProfile, findSpeechFrames } from './speechActivity';
 
 /** Frames further below the loudest one are pauses, and do not count toward loudness. */
 const LOUDNESS_GATE_DB = 25;
@@ -7,6 +10,8 @@ const SILENT_LEVEL_DB = -100;
 /** The level at which the live meter shows nothing, about that of a quiet room. */
 const METER_FLOOR_DB = -58;
 const METER_CEILING_DB = -12;
+/** Keeps the thump of the tap on the record button from counting as the first word. */
+const ONSET_HIGH_PASS_HZ = 200;
 
 function findLoudestDb(levelsDb: ArrayLike<number>): number {
   return Array.from(levelsDb).reduce(
@@ -55,6 +60,16 @@ export function summarizeWindows(windows: Float32Array[]): {
     ),
     loudnessDb: measureLoudnessDb(levelsByWindow.flat()),
   };
+}
+
+/** Returns the start of the first word, without padding, or 0 when nothing stands out from the background. */
+export function findSpeechStartMs(samples: Float32Array): number {
+  const levelsDb = createLevelMeter([
+    createFilter('highPass', ONSET_HIGH_PASS_HZ, ANALYSIS_SAMPLE_RATE),
+  ]).pushSamples(samples);
+  const profile = estimateLevelProfile(levelsDb);
+  const frames = profile && findSpeechFrames(levelsDb, profile, LEVEL_FRAME_MS);
+  return (frames?.start ?? 0) * LEVEL_FRAME_MS;
 }
 
 /** Returns the height of the live level meter for one buffer, from 0 to 1. */

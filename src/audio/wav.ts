@@ -97,11 +97,19 @@ export function repairWavHeader(
   if (!layout) {
     return null;
   }
-  const { dataOffset, declaredDataBytes, blockBytes } = layout;
+  const { dataOffset, declaredDataBytes } = layout;
+  const isIntact =
+    declaredDataBytes > 0 && dataOffset + declaredDataBytes <= fileSizeBytes;
+  return isIntact ? null : resizeWavHeader(headerBytes, layout, fileSizeBytes);
+}
+
+/** Returns the header of a file whose samples run to `fileSizeBytes`. */
+export function resizeWavHeader(
+  headerBytes: Uint8Array,
+  { dataOffset, blockBytes }: WavLayout,
+  fileSizeBytes: number,
+): Uint8Array {
   const availableBytes = fileSizeBytes - dataOffset;
-  if (declaredDataBytes > 0 && declaredDataBytes <= availableBytes) {
-    return null;
-  }
   const dataBytes = availableBytes - (availableBytes % blockBytes);
   const header = headerBytes.slice(0, dataOffset);
   const view = createView(header);

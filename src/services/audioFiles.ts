@@ -1,6 +1,9 @@
 import { PEAK_COUNT } from '../audio/peaks';
-import { findSpeechRange } from '../audio/silence';
-import { splitIntoPeakWindows, summarizeWindows } from '../audio/summary';
+import {
+  findSpeechStartMs,
+  splitIntoPeakWindows,
+  summarizeWindows,
+} from '../audio/summary';
 import { repairWavHeader } from '../audio/wav';
 import { createAudioFilePath } from '../storage/paths';
 import type { StagedFile } from '../storage/persistence';
@@ -68,8 +71,6 @@ export async function stageAudioFile(
     durationMs <= MAX_FULL_SUMMARY_MS
       ? splitIntoPeakWindows(headSamples)
       : await decodePeakWindows(context, sourcePath, durationMs);
-  // A threshold of 0 dB leaves the decision to the recording's own levels.
-  const speechStartMs = findSpeechRange(headSamples, 0)?.startMs ?? 0;
   const filePath = createAudioFilePath(format);
   return {
     audio: {
@@ -77,7 +78,7 @@ export async function stageAudioFile(
       format,
       durationMs,
       sizeBytes,
-      speechStartMs,
+      speechStartMs: findSpeechStartMs(headSamples),
       ...summarizeWindows(windows),
     },
     file: { sourcePath, filePath },

@@ -3,6 +3,7 @@ import { encodeWav } from '../audio/wav';
 import type { StagedFile } from '../storage/persistence';
 import { findById } from '../storage/queries';
 import { mergeChanged, updateById, updateTopicData } from '../storage/updates';
+import { splitSentences } from '../text/sentences';
 import { splitWords } from '../text/tokens';
 import { findWordRuns } from '../text/wordMatching';
 import type { TimedWord } from '../types/audio';
@@ -142,29 +143,50 @@ function commitClips(
   });
 }
 
+/** Counts from the start of the topic text, as an exemplar does, also in a take of one sentence. */
+function getOccurrenceIndex(
+  { topic, recordings }: TopicData,
+  selection: WordSelection,
+): number {
+  const phraseWords = splitWords(getSelectedText(selection));
+  const sentenceText = findById(recordings, selection.source.id)?.sentenceText;
+  const sentences = splitSentences(topic.text);
+  const sentenceIndex = sentenceText ? sentences.indexOf(sentenceText) : 0;
+  const earlierWords = sentences
+    .slice(0, Math.max(0, sentenceIndex))
+    .flatMap(splitWords);
+  return findWordRuns(
+    [...earlierWords, ...listTexts(selection.words)],
+    phraseWords,
+  ).filter(run => run.startIndex < earlierWords.length + selection.startIndex)
+    .length;
+}
+
+function findSameSegment(
+  { segments }: TopicData,
+  { words, occurrenceIndex }: FocusSegment,
+): FocusSegment | undefined {
+  return segments.find(
+    segment =>
+      segment.words === words && segment.occurrenceIndex === occurrenceIndex,
+  );
+}
+
 /** Returns the id of the segment for the selected words. An existing one is reused, so attempts stay together. */
 export async function startFocus(
   context: ServiceContext,
   selection: WordSelection,
 ): Promise<string> {
   const { source, words, startIndex, endIndex } = selection;
-  const text = getSelectedText(selection);
-  const runs = findWordRuns(listTexts(words), splitWords(text));
-  const occurrenceIndex = runs.filter(
-    run => run.startIndex < startIndex,
-  ).length;
-  const existing = requireTopicData(
+  const topicData = requireTopicData(
     context.store.getLibrary(),
     source.topicId,
-  ).segments.find(
-    segment =>
-      segment.words === text && segment.occurrenceIndex === occurrenceIndex,
   );
-  const segment: FocusSegment = existing ?? {
+  const candidate: FocusSegment = {
     id: createUuid(),
     topicId: source.topicId,
-    words: text,
-    occurrenceIndex,
+    words: getSelectedText(selection),
+    occurrenceIndex: getOccurrenceIndex(topicData, selection),
     sourceOwnerId: source.id,
     sourceStartMs: words[startIndex].startMs,
     sourceEndMs: words[endIndex - 1].endMs,
@@ -173,11 +195,15 @@ export async function startFocus(
     nextAttemptNumber: 1,
     createdAt: context.devices.timer.getTime(),
   };
-  await commitClips(context, segment, topicData =>
-    existing
-      ? topicData
-      : { ...topicData, segments: [segment, ...topicData.segments] },
-  );
+  let segment = findSameSegment(topicData, candidate) ?? candidate;
+  await commitClips(context, segment, current => {
+    // Another call may have added or deleted the segment while the clips were cut.
+    const existing = findSameSegment(current, candidate);
+    segment = existing ?? candidate;
+    return existing
+      ? current
+      : { ...current, segments: [candidate, ...current.segments] };
+  });
   return segment.id;
 }
 

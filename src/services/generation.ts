@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { findItem } from '../storage/queries';
 import {
   filterChanged,
   mapChanged,
@@ -19,7 +20,11 @@ import {
   createItemFields,
 } from './newItems';
 import { withTemporaryDirectory } from './temporaryFiles';
-import { NORMAL_SPEECH_RATE, resolveVoice } from './voices';
+import {
+  NORMAL_SPEECH_RATE,
+  resolveVoice,
+  synthesizeWithTimeout,
+} from './voices';
 
 export interface GenerationRequest {
   text: string;
@@ -36,12 +41,16 @@ async function withSynthesizedAudio<T>(
   request: GenerationRequest,
   save: (staged: StagedAudio, fields: SpeechFields, voice: Voice) => Promise<T>,
 ): Promise<T> {
-  const { tts, fileSystem } = context.devices;
+  const { devices } = context;
   const text = v.parse(PracticeTextSchema, request.text);
   const voice = await resolveVoice(context, request.voiceId);
-  return withTemporaryDirectory(fileSystem, async directory => {
+  return withTemporaryDirectory(devices.fileSystem, async directory => {
     const path = `${directory}/speech.wav`;
-    await tts.synthesizeSpeech(text, voice.id, request.rate, path);
+    await synthesizeWithTimeout(
+      devices,
+      { text, voiceId: voice.id, rate: request.rate },
+      path,
+    );
     return save(
       await stageAudioFile(context, path, 'wav'),
       { ttsText: text, ttsVoiceId: voice.id, ttsRate: request.rate },
@@ -105,23 +114,25 @@ export function regenerateExemplar(
   return withSynthesizedAudio(context, request, (staged, speechFields) =>
     context.store.commit(
       library =>
-        updateTopicData(library, topicId, topicData =>
-          mergeChanged(topicData, {
-            exemplars: updateById(topicData.exemplars, id, () => ({
-              ...staged.audio,
-              ...speechFields,
-              ...createInitialTranscriptFields(library),
-            })),
-            segments: mapChanged(topicData.segments, segment =>
-              mergeChanged(segment, {
-                clips: filterChanged(
-                  segment.clips,
-                  clip => clip.exemplarId !== id,
+        findItem(library, { topicId, id })
+          ? updateTopicData(library, topicId, topicData =>
+              mergeChanged(topicData, {
+                exemplars: updateById(topicData.exemplars, id, () => ({
+                  ...staged.audio,
+                  ...speechFields,
+                  ...createInitialTranscriptFields(library),
+                })),
+                segments: mapChanged(topicData.segments, segment =>
+                  mergeChanged(segment, {
+                    clips: filterChanged(
+                      segment.clips,
+                      clip => clip.exemplarId !== id,
+                    ),
+                  }),
                 ),
               }),
-            ),
-          }),
-        ),
+            )
+          : library,
       { files: [staged.file] },
     ),
   );

@@ -35,9 +35,6 @@ export type ImportResult =
   | { fileName: string; itemId: null; errorMessage: string };
 
 function checkFileSize(sizeBytes: number | null): void {
-  if (sizeBytes === 0) {
-    throw new UserError(UNREADABLE_MESSAGE);
-  }
   if (sizeBytes !== null && sizeBytes > MAX_IMPORT_BYTES) {
     throw new UserError('File is larger than 200 MB');
   }

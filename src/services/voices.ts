@@ -1,4 +1,5 @@
 import { findById } from '../storage/queries';
+import type { DeviceServices } from '../types/devices';
 import type { Voice } from '../types/speechDevices';
 import type { ServiceContext } from './context';
 import { UserError } from './errors';
@@ -8,6 +9,10 @@ import { createTemporaryDirectory } from './temporaryFiles';
 export const NO_VOICE_MESSAGE = 'Install an English voice in system settings';
 export const NORMAL_SPEECH_RATE = 1;
 const SAMPLE_TEXT = 'Listen to my voice, then say it back.';
+/** Covers loading the voice on first use. */
+const BASE_TIMEOUT_MS = 30000;
+/** About the time that the slowest rate takes to say one character. */
+const TIMEOUT_MS_PER_CHARACTER = 150;
 
 /** Returns the first of `preferredIds` that is installed, or else the system's best voice. */
 export function selectVoice(
@@ -35,6 +40,25 @@ export async function resolveVoice(
   return voice;
 }
 
+/** Rejects when the synthesizer never answers, which would otherwise block its caller for good. */
+export function synthesizeWithTimeout(
+  { tts, timer }: DeviceServices,
+  { text, voiceId, rate }: { text: string; voiceId: string; rate: number },
+  outputPath: string,
+): Promise<void> {
+  const timeoutMs = BASE_TIMEOUT_MS + text.length * TIMEOUT_MS_PER_CHARACTER;
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = timer.startTimeout(
+      () => reject(new Error(`Synthesis exceeded timeoutMs (${timeoutMs})`)),
+      timeoutMs,
+    );
+    tts
+      .synthesizeSpeech(text, voiceId, rate, outputPath)
+      .finally(cancelTimeout)
+      .then(resolve, reject);
+  });
+}
+
 export async function playVoiceSample(
   { devices, playback }: ServiceContext & { playback: PlaybackService },
   voiceId: string,
@@ -43,7 +67,11 @@ export async function playVoiceSample(
   const directory = await createTemporaryDirectory(devices.fileSystem);
   const filePath = 'sample.wav';
   const path = `${directory}/${filePath}`;
-  await devices.tts.synthesizeSpeech(SAMPLE_TEXT, voiceId, rate, path);
+  await synthesizeWithTimeout(
+    devices,
+    { text: SAMPLE_TEXT, voiceId, rate },
+    path,
+  );
   const endMs = await devices.decoder.getDurationMs(path);
   playback.play({
     source: { directory },

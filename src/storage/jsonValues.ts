@@ -44,7 +44,11 @@ export function listPartKeys(
 
 /** Serializes `value`, splitting it over several entries when it is too large for one. */
 export function createEntries(key: string, value: unknown): Entry[] {
-  const json = JSON.stringify(value);
+  return splitJson(key, JSON.stringify(value));
+}
+
+/** Like createEntries, for a value that is already serialized. */
+export function splitJson(key: string, json: string): Entry[] {
   if (json.length <= MAX_PART_LENGTH) {
     return [[key, json]];
   }
@@ -95,6 +99,33 @@ export async function readStoredValues(
   return values;
 }
 
+/** Throws an error that names `key` when `json` does not match `schema`. */
+export function parseJson<T>(
+  key: string,
+  json: string,
+  schema: v.GenericSchema<T>,
+): T {
+  try {
+    const value: unknown = JSON.parse(json);
+    // The copy that v.parse returns is slower to read and to serialize than `value`.
+    v.assert(schema, value);
+    return value;
+  } catch (error) {
+    throw new Error(`Value of key ${key} is invalid: ${error}`);
+  }
+}
+
+function requireValue(
+  values: Record<string, string | null>,
+  key: string,
+): string {
+  const value = values[key];
+  if (value === null) {
+    throw new Error(`Stored key ${key} is missing`);
+  }
+  return value;
+}
+
 /** Validates one of the values that were read. Throws an error that names `key` when it is missing or invalid. */
 export type ValueParser = <T>(key: string, schema: v.GenericSchema<T>) => T;
 
@@ -112,15 +143,8 @@ export async function readJsonValues(
     const partKeys = listPartKeys(key, values[key]);
     const json =
       partKeys.length > 0
-        ? partKeys.map(partKey => parts[partKey]).join('')
-        : values[key];
-    if (json === null) {
-      throw new Error(`Stored key ${key} is missing`);
-    }
-    try {
-      return v.parse(schema, JSON.parse(json), { abortEarly: true });
-    } catch (error) {
-      throw new Error(`Stored key ${key} is invalid: ${error}`);
-    }
+        ? partKeys.map(partKey => requireValue(parts, partKey)).join('')
+        : requireValue(values, key);
+    return parseJson(key, json, schema);
   };
 }

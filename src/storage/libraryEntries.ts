@@ -11,15 +11,29 @@ import {
   TagSchema,
   TopicSchema,
 } from '../types/records';
-import { createEntries, readJsonValues, type Entry } from './jsonValues';
+import { parseJson, readJsonValues, splitJson, type Entry } from './jsonValues';
 import {
   getLibraryKey,
   getTopicKey,
   TOPIC_COLLECTIONS,
   type Pointer,
 } from './keys';
+import { createListSchema } from './listSchema';
+import { memoizeByReference } from './memoize';
+import { listChanged } from './updates';
 
 const SHARED_COLLECTIONS = ['tags', 'settings', 'tabSettings'] as const;
+
+const SCHEMAS = {
+  topicIds: v.array(IdSchema),
+  tags: v.array(TagSchema),
+  settings: AppSettingsSchema,
+  tabSettings: TabSettingsByTabSchema,
+  topic: TopicSchema,
+  recordings: createListSchema(RecordingSchema),
+  exemplars: v.array(ExemplarSchema),
+  segments: v.array(FocusSegmentSchema),
+};
 
 function listTopicIds(library: Library): string[] {
   return library.topics.map(({ topic }) => topic.id);
@@ -45,24 +59,57 @@ export function listRecordKeys(pointer: Pointer, library: Library): string[] {
   ];
 }
 
-/** Returns the entries in which `next` differs from `previous`, or all of them when `previous` is null. */
+const serializeRecord = memoizeByReference((record: object) =>
+  JSON.stringify(record),
+);
+
+/** Validates and serializes only what differs from `previousValue`, so a change to a long list stays fast. */
+function serializeValue(
+  key: string,
+  schema: v.GenericSchema,
+  value: unknown,
+  previousValue: unknown,
+): string {
+  if (Array.isArray(value) && Array.isArray(previousValue)) {
+    parseJson(key, JSON.stringify(listChanged(value, previousValue)), schema);
+    return `[${value.map(serializeRecord).join(',')}]`;
+  }
+  const json = JSON.stringify(value);
+  parseJson(key, json, schema);
+  return json;
+}
+
+/**
+ * Returns the entries in which `next` differs from `previous`, or all of them
+ * when `previous` is null. Throws for a value that would fail the next load,
+ * such as a NaN, which JSON turns into null.
+ */
 export function createChangedEntries(
   pointer: Pointer,
   previous: Library | null,
   next: Library,
 ): Entry[] {
   const entries: Entry[] = [];
+  function addEntries(
+    key: string,
+    schema: v.GenericSchema,
+    value: unknown,
+    previousValue?: unknown,
+  ): void {
+    entries.push(
+      ...splitJson(key, serializeValue(key, schema, value, previousValue)),
+    );
+  }
+
   for (const name of SHARED_COLLECTIONS) {
     if (next[name] !== previous?.[name]) {
-      entries.push(...createEntries(getLibraryKey(pointer, name), next[name]));
+      addEntries(getLibraryKey(pointer, name), SCHEMAS[name], next[name]);
     }
   }
 
   const topicIds = listTopicIds(next);
   if (!previous || topicIds.join() !== listTopicIds(previous).join()) {
-    entries.push(
-      ...createEntries(getLibraryKey(pointer, 'topicIds'), topicIds),
-    );
+    addEntries(getLibraryKey(pointer, 'topicIds'), SCHEMAS.topicIds, topicIds);
   }
 
   const previousById = new Map(
@@ -73,7 +120,7 @@ export function createChangedEntries(
     for (const name of TOPIC_COLLECTIONS) {
       if (topicData[name] !== previousData?.[name]) {
         const key = getTopicKey(pointer, name, topicData.topic.id);
-        entries.push(...createEntries(key, topicData[name]));
+        addEntries(key, SCHEMAS[name], topicData[name], previousData?.[name]);
       }
     }
   }
@@ -91,35 +138,32 @@ export async function readLibrary(
   );
   const topicIds = parseShared(
     getLibraryKey(pointer, 'topicIds'),
-    v.array(IdSchema),
+    SCHEMAS.topicIds,
   );
   const parseTopic = await readJsonValues(
     keyValueStore,
     listTopicKeys(pointer, topicIds),
   );
   return {
-    tags: parseShared(getLibraryKey(pointer, 'tags'), v.array(TagSchema)),
-    settings: parseShared(
-      getLibraryKey(pointer, 'settings'),
-      AppSettingsSchema,
-    ),
+    tags: parseShared(getLibraryKey(pointer, 'tags'), SCHEMAS.tags),
+    settings: parseShared(getLibraryKey(pointer, 'settings'), SCHEMAS.settings),
     tabSettings: parseShared(
       getLibraryKey(pointer, 'tabSettings'),
-      TabSettingsByTabSchema,
+      SCHEMAS.tabSettings,
     ),
     topics: topicIds.map(topicId => ({
-      topic: parseTopic(getTopicKey(pointer, 'topic', topicId), TopicSchema),
+      topic: parseTopic(getTopicKey(pointer, 'topic', topicId), SCHEMAS.topic),
       recordings: parseTopic(
         getTopicKey(pointer, 'recordings', topicId),
-        v.array(RecordingSchema),
+        SCHEMAS.recordings,
       ),
       exemplars: parseTopic(
         getTopicKey(pointer, 'exemplars', topicId),
-        v.array(ExemplarSchema),
+        SCHEMAS.exemplars,
       ),
       segments: parseTopic(
         getTopicKey(pointer, 'segments', topicId),
-        v.array(FocusSegmentSchema),
+        SCHEMAS.segments,
       ),
     })),
   };

@@ -166,7 +166,12 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
           const { pointer, library } = await openLibrary(devices);
           publishLibrary(pointer, library);
         } catch (loadError) {
-          state.setState({ status: 'failed', loadError });
+          currentPointer = null;
+          state.setState({
+            status: 'failed',
+            library: EMPTY_LIBRARY,
+            loadError,
+          });
         }
       }),
 

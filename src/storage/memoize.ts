@@ -4,9 +4,12 @@ export function memoizeByReference<Argument extends object, Result>(
 ): (argument: Argument) => Result {
   const results = new WeakMap<Argument, Result>();
   return argument => {
-    if (!results.has(argument)) {
-      results.set(argument, compute(argument));
+    const cached = results.get(argument);
+    if (cached !== undefined || results.has(argument)) {
+      return cached as Result;
     }
-    return results.get(argument) as Result;
+    const result = compute(argument);
+    results.set(argument, result);
+    return result;
   };
 }

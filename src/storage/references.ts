@@ -1,5 +1,6 @@
 import type { Library, TopicData } from '../types/library';
-import { listPlayableClips } from './queries';
+import { findTopicData, listPlayableClips } from './queries';
+import { listChanged } from './updates';
 
 /** The audio files and transcripts that records refer to. */
 export interface References {
@@ -24,6 +25,15 @@ export function collectReferences(topics: TopicData[]): References {
   return { filePaths, transcriptIds };
 }
 
+export function hasFile(
+  { recordings, exemplars, segments }: TopicData,
+  filePath: string,
+): boolean {
+  return [exemplars, segments.flatMap(listPlayableClips), recordings].some(
+    owners => owners.some(owner => owner.filePath === filePath),
+  );
+}
+
 function subtract<T>(items: Iterable<T>, excluded: Set<T>): T[] {
   return [...items].filter(item => !excluded.has(item));
 }
@@ -34,11 +44,15 @@ export function findDroppedReferences(
   next: Library,
 ): { filePaths: string[]; transcriptIds: string[] } {
   const before = collectReferences(
-    subtract(previous.topics, new Set(next.topics)),
+    listChanged(previous.topics, next.topics).map(topicData => ({
+      ...topicData,
+      recordings: listChanged(
+        topicData.recordings,
+        findTopicData(next, topicData.topic.id)?.recordings ?? [],
+      ),
+    })),
   );
-  const after = collectReferences(
-    subtract(next.topics, new Set(previous.topics)),
-  );
+  const after = collectReferences(listChanged(next.topics, previous.topics));
   return {
     filePaths: subtract(before.filePaths, after.filePaths),
     transcriptIds: subtract(before.transcriptIds, after.transcriptIds),

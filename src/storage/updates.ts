@@ -22,6 +22,12 @@ export function filterChanged<T>(
   return kept.length < items.length ? kept : items;
 }
 
+/** Returns the elements of `items` that `otherItems` does not hold. */
+export function listChanged<T>(items: T[], otherItems: T[]): T[] {
+  const others = new Set(otherItems);
+  return items.filter(item => !others.has(item));
+}
+
 /** Like object spread, but returns `record` itself when no field changed. */
 export function mergeChanged<T extends object>(
   record: T,

@@ -34,6 +34,13 @@ export function formatRelativeTime(timeMs: number, nowMs: number): string {
     return 'just now';
   }
   const time = moment(timeMs);
-  const isYesterday = time.isSame(moment(nowMs).subtract(1, 'day'), 'day');
-  return isYesterday ? 'yesterday' : time.from(nowMs);
+  const now = moment(nowMs);
+  if (time.isSame(now, 'day')) {
+    // From 22 hours on, moment would say "a day ago".
+    const hourCount = now.diff(time, 'hours');
+    return hourCount > 1 ? `${hourCount} hours ago` : time.from(now);
+  }
+  // Counts calendar days, so that the day before yesterday is never "a day ago".
+  const dayCount = now.startOf('day').diff(time.startOf('day'), 'days', true);
+  return Math.round(dayCount) === 1 ? 'yesterday' : time.from(now);
 }

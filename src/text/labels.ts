@@ -22,9 +22,9 @@ export function formatDuration(durationMs: number): string {
     : formatMinutes(Math.round(durationMs / 1000));
 }
 
-/** Returns IPA between slashes, whether or not the user typed them. */
+/** Returns IPA between slashes, whether or not the user typed them. Square brackets stay as they are. */
 export function formatIpa(ipa: string): string {
-  return `/${ipa.replace(/^\/|\/$/g, '')}/`;
+  return /^\[.*\]$/s.test(ipa) ? ipa : `/${ipa.replace(/^\/|\/$/g, '')}/`;
 }
 
 export function getFirstLine(text: string): string {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findTopicData } from '../../storage/queries';
-import { collectReferences } from '../../storage/references';
+import { hasFile } from '../../storage/references';
 import type { Unsubscribe } from '../../types/devices';
 import type { Library } from '../../types/library';
 import type { ServiceContext } from '../context';
@@ -8,6 +8,7 @@ import type { WakeLock } from '../wakeLock';
 import {
   clampPosition,
   IDLE_PLAYBACK_STATE,
+  isAtEnd,
   START_POSITION,
   type PlaybackPosition,
   type PlaybackState,
@@ -38,8 +39,10 @@ function hasAllFiles(library: Library, { source, steps }: Program): boolean {
     return true;
   }
   const topicData = findTopicData(library, source.topicId);
-  const { filePaths } = collectReferences(topicData ? [topicData] : []);
-  return steps.flat().every(({ filePath }) => filePaths.has(filePath));
+  return (
+    !!topicData &&
+    steps.flat().every(({ filePath }) => hasFile(topicData, filePath))
+  );
 }
 
 export function createPlaybackService(
@@ -50,6 +53,7 @@ export function createPlaybackService(
   /** Cancels the running step or gap. */
   let cancelActivity: Unsubscribe | undefined;
   let finishRun: ((hasEnded: boolean) => void) | undefined;
+  let isInGap = false;
   let isBlocked = false;
 
   function endRun(hasEnded: boolean, changes: Partial<PlaybackState>): void {
@@ -71,7 +75,7 @@ export function createPlaybackService(
   function playStep(program: Program, position: PlaybackPosition): void {
     cancelActivity?.();
     const { stepIndex, positionMs } = clampPosition(program, position);
-    state.setState({ program, isPlaying: true, stepIndex, positionMs });
+    isInGap = false;
     const { source } = program;
     const request = {
       tracks: program.steps[stepIndex],
@@ -92,6 +96,8 @@ export function createPlaybackService(
         notices.showError(error, 'Could not play this audio');
       },
     });
+    // Last, because a subscriber may pause the step at once.
+    state.setState({ program, isPlaying: true, stepIndex, positionMs });
   }
 
   function advanceStep(program: Program, endedStepIndex: number): void {
@@ -104,11 +110,12 @@ export function createPlaybackService(
     } else {
       const position = { stepIndex, positionMs: 0 };
       cancelActivity?.();
-      state.setState(position);
+      isInGap = true;
       cancelActivity = devices.timer.startTimeout(
         () => playStep(program, position),
         gapMs,
       );
+      state.setState(position);
     }
   }
 
@@ -122,7 +129,7 @@ export function createPlaybackService(
       getSettings(previous, program).speed;
     if (library.topics !== previous.topics && !hasAllFiles(library, program)) {
       stop();
-    } else if (isPlaying && isSpeedChanged) {
+    } else if (isPlaying && isSpeedChanged && !isInGap) {
       playStep(program, position);
     }
   });
@@ -144,7 +151,10 @@ export function createPlaybackService(
           releaseWakeLock();
           resolve(hasEnded);
         };
-        playStep(program, position);
+        playStep(
+          program,
+          isAtEnd(program, position) ? START_POSITION : position,
+        );
       });
     },
 

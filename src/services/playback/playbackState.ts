@@ -32,6 +32,16 @@ export function clampPosition(
   };
 }
 
+export function isAtEnd(
+  { steps }: Program,
+  { stepIndex, positionMs }: PlaybackPosition,
+): boolean {
+  return (
+    stepIndex === steps.length - 1 &&
+    positionMs >= getStepDurationMs(steps[stepIndex])
+  );
+}
+
 /** Returns the playhead within `filePath`, or null when the current step does not play that file. */
 export function getPlayheadMs(
   { program, stepIndex, positionMs }: PlaybackState,

@@ -6,6 +6,10 @@ import type { TabSettings } from '../../types/records';
 const TARGET_LOUDNESS_DB = -22;
 /** A larger boost would mostly amplify noise, so the louder track is lowered instead. */
 const MAX_BOOST_DB = 24;
+/** Keeps an exemplar audible beside a take that holds only room noise. */
+const MIN_TARGET_LOUDNESS_DB = -32;
+/** What is kept before first words that are lined up, so that a soft onset is not cut. */
+const LEAD_IN_MS = 100;
 /** Keeps the sum of two centered tracks from clipping. */
 const MIX_GAIN = 0.7;
 
@@ -43,13 +47,15 @@ function createTrack(excerpt: Excerpt, gain: number): Track {
 }
 
 function createMatchedTracks(excerpts: Excerpt[]): Track[] {
-  const targetDb = Math.min(
+  const reachableDb = Math.min(
     TARGET_LOUDNESS_DB,
     ...excerpts.map(({ audio }) => audio.loudnessDb + MAX_BOOST_DB),
   );
-  return excerpts.map(excerpt =>
-    createTrack(excerpt, 10 ** ((targetDb - excerpt.audio.loudnessDb) / 20)),
-  );
+  const targetDb = Math.max(MIN_TARGET_LOUDNESS_DB, reachableDb);
+  return excerpts.map(excerpt => {
+    const gainDb = Math.min(MAX_BOOST_DB, targetDb - excerpt.audio.loudnessDb);
+    return createTrack(excerpt, 10 ** (gainDb / 20));
+  });
 }
 
 export function getStepDurationMs(step: Track[]): number {
@@ -74,12 +80,19 @@ export function createAlternatingProgram(
   return { source: { topicId }, tab, steps };
 }
 
-function skipLeadingSilence(excerpt: Excerpt): Excerpt {
-  const { audio, range } = excerpt;
-  return {
+/** Starts each excerpt equally long before its first word. A range starts at its first word already. */
+function alignSpeechStarts(excerpts: Excerpt[]): Excerpt[] {
+  const leadInMs = Math.min(
+    LEAD_IN_MS,
+    ...excerpts.map(({ audio, range }) => (range ? 0 : audio.speechStartMs)),
+  );
+  return excerpts.map(({ audio, range }) => ({
     audio,
-    range: range ?? { startMs: audio.speechStartMs, endMs: audio.durationMs },
-  };
+    range: range ?? {
+      startMs: audio.speechStartMs - leadInMs,
+      endMs: audio.durationMs,
+    },
+  }));
 }
 
 export function createComparisonProgram(
@@ -93,7 +106,7 @@ export function createComparisonProgram(
     return createAlternatingProgram(topicId, 'comparison', excerpts);
   }
   const tracks = createMatchedTracks(
-    alignFirstWords ? excerpts.map(skipLeadingSilence) : excerpts,
+    alignFirstWords ? alignSpeechStarts(excerpts) : excerpts,
   ).map((track, index) =>
     splitChannels
       ? { ...track, pan: index === 0 ? -1 : 1 }

@@ -22,14 +22,23 @@ export interface CaptureControl {
   /** Settles with the first reason that anyone gives to `endCapture`. */
   endReason: Promise<CaptureEndReason>;
   endCapture(reason: CaptureEndReason): void;
+  hasEnded(): boolean;
 }
 
 export function createCaptureControl(): CaptureControl {
-  let endCapture!: CaptureControl['endCapture'];
+  let hasEnded = false;
+  let resolveReason!: CaptureControl['endCapture'];
   const endReason = new Promise<CaptureEndReason>(resolve => {
-    endCapture = resolve;
+    resolveReason = resolve;
   });
-  return { endReason, endCapture };
+  return {
+    endReason,
+    hasEnded: () => hasEnded,
+    endCapture(reason) {
+      hasEnded = true;
+      resolveReason(reason);
+    },
+  };
 }
 
 function getFailureReason(error: unknown): CaptureEndReason {
@@ -55,7 +64,11 @@ export async function captureAudio(
   control: CaptureControl,
   onSamples: (samples: Float32Array, elapsedMs: number) => void,
 ): Promise<CaptureEndReason> {
-  const { recorder, timer, lifecycle } = devices;
+  // A stop during the permission prompt must not open the microphone afterwards.
+  if (control.hasEnded()) {
+    return control.endReason;
+  }
+  const { recorder, timer } = devices;
   const { endCapture } = control;
   let elapsedMs = 0;
   let nextSpaceCheckMs = SPACE_CHECK_INTERVAL_MS;
@@ -64,13 +77,11 @@ export async function captureAudio(
     () => endCapture('microphone_failed'),
     FIRST_BUFFER_TIMEOUT_MS,
   );
-  const unsubscribeLifecycle = lifecycle.subscribe(lifecycleState => {
-    if (lifecycleState === 'background') {
-      endCapture('backgrounded');
-    }
-  });
 
   function handleSamples(samples: Float32Array): void {
+    if (control.hasEnded()) {
+      return;
+    }
     cancelStartTimeout();
     elapsedMs += (samples.length / ANALYSIS_SAMPLE_RATE) * 1000;
     onSamples(samples, elapsedMs);
@@ -98,6 +109,5 @@ export async function captureAudio(
     return control.endReason;
   } finally {
     cancelStartTimeout();
-    unsubscribeLifecycle();
   }
 }

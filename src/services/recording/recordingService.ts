@@ -68,7 +68,7 @@ export function createRecordingService(
   { playback, transcription, wakeLock }: RecordingDependencies,
 ): RecordingService {
   const { devices, notices } = context;
-  const { fileSystem, recorder, timer } = devices;
+  const { fileSystem, lifecycle, recorder, timer } = devices;
   const state = createStore<RecordingState>(() => ({
     status: 'idle',
     target: null,
@@ -160,6 +160,11 @@ export function createRecordingService(
         playback.blockPlayback(),
         transcription.suspendTranscription(),
         wakeLock.acquireWakeLock(),
+        lifecycle.subscribe(lifecycleState => {
+          if (lifecycleState === 'background') {
+            control.endCapture('backgrounded');
+          }
+        }),
       ];
       state.setState({ status: 'starting', target, elapsedMs: 0 });
       try {

@@ -1,4 +1,4 @@
-import { parseWavLayout } from '../../audio/wav';
+import { parseWavLayout, resizeWavHeader } from '../../audio/wav';
 import { findById, findItem, findTopicData } from '../../storage/queries';
 import { updateById } from '../../storage/updates';
 import { splitSentences } from '../../text/sentences';
@@ -7,7 +7,6 @@ import type { FileSystem } from '../../types/fileDevices';
 import type { AudioItemFields, TopicData } from '../../types/library';
 import {
   HEADER_READ_BYTES,
-  repairWavFile,
   stageAudioFile,
   type StagedAudio,
 } from '../audioFiles';
@@ -23,16 +22,26 @@ import { getCapturePath, type Capture } from './captureFile';
 
 const MIN_TAKE_MS = 500;
 
-async function hasSamples(
+/**
+ * Makes the header cover the whole file, because a killed recorder leaves any
+ * earlier size in it. Returns false when the file holds no samples.
+ */
+async function finalizeCapture(
   fileSystem: FileSystem,
   path: string,
 ): Promise<boolean> {
-  if (!(await fileSystem.getFileSize(path))) {
+  const sizeBytes = await fileSystem.getFileSize(path);
+  if (!sizeBytes) {
     return false;
   }
   const header = await fileSystem.readBytes(path, 0, HEADER_READ_BYTES);
   const layout = parseWavLayout(header);
-  return layout !== null && header.length > layout.dataOffset;
+  if (!layout || sizeBytes < layout.dataOffset + layout.blockBytes) {
+    return false;
+  }
+  const resizedHeader = resizeWavHeader(header, layout, sizeBytes);
+  await fileSystem.overwriteBytes(path, 0, resizedHeader);
+  return true;
 }
 
 /** Converts to the configured format, or copies the WAV when that fails. The capture itself is left in place. */
@@ -128,8 +137,7 @@ export async function saveCapture(
   const isCommitted = !!findItem(context.store.getLibrary(), reference);
 
   let endMs = 0;
-  if (!isCommitted && (await hasSamples(fileSystem, path))) {
-    await repairWavFile(fileSystem, path);
+  if (!isCommitted && (await finalizeCapture(fileSystem, path))) {
     endMs = await decoder.getDurationMs(path);
   }
   const isLongEnough = endMs - startMs >= MIN_TAKE_MS;

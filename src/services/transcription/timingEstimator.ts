@@ -12,7 +12,11 @@ import { decodeForAnalysis } from '../audioFiles';
 import type { ServiceContext } from '../context';
 import { createLruCache } from '../lruCache';
 import { withTemporaryDirectory } from '../temporaryFiles';
-import { NORMAL_SPEECH_RATE, resolveVoice } from '../voices';
+import {
+  NORMAL_SPEECH_RATE,
+  resolveVoice,
+  synthesizeWithTimeout,
+} from '../voices';
 import { EstimationError } from './transcriptFailure';
 
 /** About 50 KB each, and enough for the distinct words of the longest text. */
@@ -36,6 +40,12 @@ export interface TimingEstimator {
   ): Promise<{ words: TimedWord[]; matchQuality: MatchQuality } | null>;
 }
 
+function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new Error('signal was aborted');
+  }
+}
+
 /**
  * Finds word timings without a recognizer. Words synthesized one by one have
  * exact boundaries. Alignment carries those to a natural reading by the same
@@ -54,10 +64,9 @@ export function createTimingEstimator(
   ): Promise<Float32Array> {
     return withTemporaryDirectory(devices.fileSystem, async directory => {
       const path = `${directory}/speech.wav`;
-      await devices.tts.synthesizeSpeech(
-        text,
-        voiceId,
-        NORMAL_SPEECH_RATE,
+      await synthesizeWithTimeout(
+        devices,
+        { text, voiceId, rate: NORMAL_SPEECH_RATE },
         path,
       );
       const endMs = await devices.decoder.getDurationMs(path);
@@ -72,9 +81,7 @@ export function createTimingEstimator(
   ): Promise<Reference> {
     const wordAudio: { text: string; samples: Float32Array }[] = [];
     for (const word of splitWords(text)) {
-      if (signal.aborted) {
-        throw new Error('signal was aborted');
-      }
+      assertNotAborted(signal);
       const samples = await wordCache.getOrCompute(`${voiceId} ${word}`, () =>
         synthesizeSamples(word, voiceId),
       );
@@ -82,6 +89,7 @@ export function createTimingEstimator(
     }
     const wordByWord = concatenateWords(wordAudio);
     const samples = await synthesizeSamples(text, voiceId);
+    assertNotAborted(signal);
     const alignment = await alignWords(wordByWord, samples);
     return alignment ? { samples, words: alignment.words } : wordByWord;
   }
@@ -112,6 +120,7 @@ export function createTimingEstimator(
         store.resolvePath(filePath),
         { startMs: 0, endMs: durationMs },
       );
+      assertNotAborted(signal);
       return alignWords(reference, samples);
     },
   };

@@ -50,9 +50,10 @@ export function createTranscriptionQueue(
   let isStarted = false;
   let job: { item: AudioItem; controller: AbortController } | null = null;
 
-  /** False once the item was deleted, or its audio trimmed or regenerated. */
+  /** False once the item was deleted, its audio trimmed or regenerated, or its transcript restored. */
   function isCurrent(library: Library, item: AudioItem): boolean {
-    return findItem(library, item)?.filePath === item.filePath;
+    const current = findItem(library, item);
+    return current?.filePath === item.filePath && isPending(current);
   }
 
   function storeResult(
