@@ -7,7 +7,7 @@ import { createScheduler, type Scheduler } from './scheduler';
 import { extractSpeechFrames, type SpeechFrame } from './speechFeatures';
 
 /** Limits on the mean path cost per frame of speech. Between them the match is approximate. */
-const MAX_ALIGNED_COST = 0.59;
+const MAX_ALIGNED_COST = 0.595;
 const MIN_MISMATCH_COST = 0.65;
 
 /** The mean cost of a word or two varies widely, so a mismatch needs more evidence. */

@@ -13,7 +13,7 @@ const PAUSE_ENTRY_COST = 0.8;
 const SILENT_PAUSE_COST = 0.1;
 const LOUD_PAUSE_COST = 1.2;
 
-/** A path this much costlier than the best leaves the band. It outlasts a repeated sentence. */
+/** A path this much costlier than the best leaves the band. It allows for a skipped sentence. */
 const BEAM_COST = 120;
 
 /** Bounds time and memory per frame: 8 s of the reference on each side of the best path. */

@@ -10,13 +10,13 @@ export function concatenateArrays(arrays: Float32Array[]): Float32Array {
   return result;
 }
 
-/** Returns the nearest-rank percentile (0 to 100) of values, which must not be empty. */
+/** Returns the nearest-rank percentile (0 to 100) of values, or NaN for none. */
 export function getPercentile(
   values: ArrayLike<number>,
   percentile: number,
 ): number {
   const sorted = new Float32Array(values).sort();
-  return sorted[Math.round(((sorted.length - 1) * percentile) / 100)];
+  return sorted[Math.round(((sorted.length - 1) * percentile) / 100)] ?? NaN;
 }
 
 export function getMean(values: number[]): number {

@@ -28,7 +28,7 @@ const HIGH_PASS_HZ = 200;
 const LOW_PASS_HZ = 1000;
 
 /** A vowel is above the room's noise, near the speaker's own peak, and longer than a click. */
-const VOWEL_ABOVE_FLOOR_DB = 8;
+const VOWEL_ABOVE_FLOOR_DB = 6;
 const VOWEL_BELOW_PEAK_DB = 20;
 const MIN_VOWEL_MS = 70;
 

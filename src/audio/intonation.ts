@@ -19,6 +19,9 @@ const MIN_HIGH_RUN_FRAME_COUNT = 12;
 /** Averaging over 70 ms removes jitter and keeps the shape of a syllable. */
 const SMOOTHING_RADIUS_FRAMES = 3;
 
+/** The median of a longer passage comes from a sample of its frames, which bounds the sort. */
+const MAX_MEDIAN_FRAME_COUNT = 2000;
+
 export interface PitchedSpeech {
   pitchHz: Float32Array;
   words: TimedWord[];
@@ -76,10 +79,7 @@ function extractMelody({ pitchHz, words }: PitchedSpeech): Float32Array {
   const firstFrame = Math.floor((words[0]?.startMs ?? 0) / PITCH_FRAME_MS);
   const endFrame = Math.ceil((words.at(-1)?.endMs ?? 0) / PITCH_FRAME_MS);
   const spokenHz = pitchHz.subarray(firstFrame, endFrame);
-  const medianHz = getPercentile(
-    spokenHz.filter(hz => hz > 0),
-    50,
-  );
+  const medianHz = estimateMedianHz(spokenHz);
   const maxStepRatio = 2 ** (MAX_STEP_SEMITONES / 12);
 
   let run: number[] = [];
@@ -89,7 +89,7 @@ function extractMelody({ pitchHz, words }: PitchedSpeech): Float32Array {
     const isContinuous = ratio < maxStepRatio && ratio > 1 / maxStepRatio;
     if (!isContinuous && run.length > 0) {
       if (isMelodic(run)) {
-        melody.set(smoothRun(run), firstFrame + frame - run.length);
+        writeSmoothedRun(run, melody, firstFrame + frame - run.length);
       }
       run = [];
     }
@@ -100,6 +100,17 @@ function extractMelody({ pitchHz, words }: PitchedSpeech): Float32Array {
   return melody;
 }
 
+function estimateMedianHz(pitchHz: Float32Array): number {
+  const stride = Math.ceil(pitchHz.length / MAX_MEDIAN_FRAME_COUNT);
+  const voicedHz: number[] = [];
+  for (let frame = 0; frame < pitchHz.length; frame += stride) {
+    if (pitchHz[frame] > 0) {
+      voicedHz.push(pitchHz[frame]);
+    }
+  }
+  return getPercentile(voicedHz, 50);
+}
+
 function isMelodic(run: number[]): boolean {
   const mean = getMean(run);
   const minFrameCount =
@@ -108,14 +119,23 @@ function isMelodic(run: number[]): boolean {
 }
 
 /** A moving average whose window is truncated at the ends of the run. */
-function smoothRun(run: number[]): number[] {
-  const sums = [0];
-  run.forEach((value, index) => sums.push(sums[index] + value));
-  return run.map((_, index) => {
-    const start = Math.max(0, index - SMOOTHING_RADIUS_FRAMES);
-    const end = Math.min(run.length, index + SMOOTHING_RADIUS_FRAMES + 1);
-    return (sums[end] - sums[start]) / (end - start);
-  });
+function writeSmoothedRun(
+  run: number[],
+  melody: Float32Array,
+  firstFrame: number,
+): void {
+  let sum = 0;
+  let start = 0;
+  let end = 0;
+  for (let index = 0; index < run.length; index++) {
+    while (end < run.length && end <= index + SMOOTHING_RADIUS_FRAMES) {
+      sum += run[end++];
+    }
+    if (start < index - SMOOTHING_RADIUS_FRAMES) {
+      sum -= run[start++];
+    }
+    melody[firstFrame + index] = sum / (end - start);
+  }
 }
 
 function sampleContour(
@@ -129,8 +149,21 @@ function sampleContour(
     const semitones = melody[Math.round(timeMs / PITCH_FRAME_MS)];
     points.push(Number.isFinite(semitones) ? semitones : null);
   }
-  // A point with no voiced neighbor would draw as a dot.
-  return points.map((point, index) =>
-    (points[index - 1] ?? points[index + 1] ?? null) === null ? null : point,
-  );
+  return points.map(smoothPoint);
+}
+
+/** Rounds the corner where two runs meet, and drops an isolated point, which would draw as a dot. */
+function smoothPoint(
+  point: number | null,
+  index: number,
+  points: Contour,
+): number | null {
+  const previous = points[index - 1] ?? null;
+  const next = points[index + 1] ?? null;
+  if (point === null || (previous === null && next === null)) {
+    return null;
+  }
+  return previous === null || next === null
+    ? point
+    : (previous + 2 * point + next) / 4;
 }

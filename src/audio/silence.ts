@@ -3,6 +3,7 @@ import { concatenateArrays } from './arrays';
 import { createFilter } from './filters';
 import { createLevelMeter, LEVEL_FRAME_MS } from './levels';
 import { convertSamplesToMs } from './sampleTime';
+import { createScheduler } from './scheduler';
 import {
   estimateLevelProfile,
   findFramesAbove,
@@ -18,6 +19,9 @@ const PADDING_MS = 100;
 /** Attenuates DC offset, hum and handling rumble, which are loud but are not speech. */
 const HIGH_PASS_HZ = 200;
 
+/** One second of samples, which takes a few milliseconds to measure. */
+const BLOCK_LENGTH = ANALYSIS_SAMPLE_RATE;
+
 interface FrameLevels {
   levelsDb: Float32Array;
   highPassedLevelsDb: Float32Array;
@@ -32,21 +36,28 @@ export function findSpeechRange(
   samples: Float32Array,
   thresholdDb: number,
 ): TimeRange | null {
-  const levels = createChunkMeter()(samples);
+  const levels = createBlockMeter()(samples);
   return findRangeInLevels(levels, samples.length, thresholdDb);
 }
 
-/** findSpeechRange over consecutive chunks. It retains frame levels only, never samples. */
+/** findSpeechRange over consecutive chunks. It yields, and retains only frame levels. */
 export async function findSpeechRangeInChunks(
   chunks: Iterable<Promise<Float32Array>>,
   thresholdDb: number,
 ): Promise<TimeRange | null> {
-  const measureChunk = createChunkMeter();
+  const scheduler = createScheduler();
+  const measureBlock = createBlockMeter();
   const parts: FrameLevels[] = [];
   let sampleCount = 0;
   for (const chunk of chunks) {
     const samples = await chunk;
-    parts.push(measureChunk(samples));
+    await scheduler.forEachIndex(
+      Math.ceil(samples.length / BLOCK_LENGTH),
+      index => {
+        const start = index * BLOCK_LENGTH;
+        parts.push(measureBlock(samples.subarray(start, start + BLOCK_LENGTH)));
+      },
+    );
     sampleCount += samples.length;
   }
   const levels = {
@@ -58,7 +69,7 @@ export async function findSpeechRangeInChunks(
   return findRangeInLevels(levels, sampleCount, thresholdDb);
 }
 
-function createChunkMeter(): (samples: Float32Array) => FrameLevels {
+function createBlockMeter(): (samples: Float32Array) => FrameLevels {
   const meter = createLevelMeter([]);
   const highPassedMeter = createLevelMeter([
     createFilter('highPass', HIGH_PASS_HZ, ANALYSIS_SAMPLE_RATE),
