@@ -1,10 +1,15 @@
+import { startFocus } from '../../src/services/focus';
 import { generateExemplar } from '../../src/services/generation';
+import { importFiles } from '../../src/services/importing';
 import { requireTopicData } from '../../src/services/newItems';
 import type { CaptureTarget } from '../../src/services/recording/captureFile';
 import { createTopic } from '../../src/services/topics';
+import { loadItemWords } from '../../src/services/transcription/transcripts';
 import { findById } from '../../src/storage/queries';
 import type { TopicInput } from '../../src/types/inputs';
-import { createSpeechSamples } from '../fixtures/audio';
+import type { AudioItem } from '../../src/types/library';
+import { createPickedFile } from '../fakes/filePicker';
+import { createAudioBytes, createSpeechSamples } from '../fixtures/audio';
 import type { TestServices } from './launchServices';
 
 export function getTopicData(services: TestServices, topicId: string) {
@@ -56,4 +61,40 @@ export async function addExemplar(
   const id = await generateExemplar(services, topicId, request);
   await services.devices.timer.advanceTime(0);
   return findById(getTopicData(services, topicId).exemplars, id)!;
+}
+
+/** Imports `samples` as a WAV exemplar, and returns it once its transcription has settled. */
+export async function addImportedExemplar(
+  services: TestServices,
+  topicId: string,
+  samples: Float32Array,
+) {
+  const { fileSystem, timer } = services.devices;
+  const bytes = createAudioBytes(samples, 'wav');
+  const file = createPickedFile(fileSystem, { name: 'Teacher.wav', bytes });
+  const [{ itemId }] = await importFiles(services, topicId, 'exemplar', [file]);
+  await timer.advanceTime(0);
+  return findById(getTopicData(services, topicId).exemplars, itemId)!;
+}
+
+/** Selects `wordCount` chips of `item` and starts Focus on them. */
+export async function addSegment(
+  services: TestServices,
+  item: AudioItem,
+  startIndex: number,
+  wordCount = 1,
+) {
+  const { words } = (await loadItemWords(services, item))!;
+  const endIndex = startIndex + wordCount;
+  const selection = { source: item, words, startIndex, endIndex };
+  const id = await startFocus(services, selection);
+  return findById(getTopicData(services, item.topicId).segments, id)!;
+}
+
+/** Returns the paths of the library's audio files, relative to its directory. */
+export function listAudioFiles({ devices, store }: TestServices) {
+  const directory = store.getDirectory();
+  return devices.fileSystem
+    .listFilePaths(directory)
+    .map(path => path.slice(directory.length + 1));
 }
