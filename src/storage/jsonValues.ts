@@ -99,7 +99,7 @@ export async function readStoredValues(
   return values;
 }
 
-/** Throws an error that names `key` when `json` does not match `schema`. */
+/** Throws an error that names `key` when `json` does not match `schema`. Applies none of its defaults or transformations. */
 export function parseJson<T>(
   key: string,
   json: string,
