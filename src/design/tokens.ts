@@ -20,6 +20,8 @@ export const radii = {
 };
 
 export const MIN_TOUCH_SIZE = 44;
+/** Up to this width, rows drop their decorative waveform. */
+export const NARROW_SCREEN_WIDTH = 350;
 export const MOTION_DURATION_MS = 240;
 /** Caps the text size in bars whose controls must share one row. */
 export const COMPACT_FONT_SCALE = 1.2;
@@ -47,6 +49,7 @@ export const typography = {
   display: createTextStyle(fonts.bold, 32, 38, -0.8),
   title: createTextStyle(fonts.bold, 24, 30, -0.5),
   heading: createTextStyle(fonts.bold, 20, 26, -0.4),
+  passage: createTextStyle(fonts.semiBold, 18, 25, -0.3),
   navigation: createTextStyle(fonts.bold, 17, 22, -0.3),
   row: createTextStyle(fonts.semiBold, 16, 21, -0.2),
   menu: createTextStyle(fonts.medium, 16, 21, -0.2),

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Exercise } from '../services/handsFree/handsFreeSession';
 import type { TabName } from '../types/library';
 
 export type RootStackParams = {
@@ -7,6 +8,7 @@ export type RootStackParams = {
   TopicEditor: { topicId?: string };
   /** `itemId` is a take, an exemplar or a segment to open on `tab`. */
   TopicDetail: { topicId: string; tab?: TabName; itemId?: string };
+  HandsFree: { exercise: Exercise; text: string; ipa?: string };
   VideoSearch: { url: string; phrase: string };
   Search: undefined;
   Storage: undefined;

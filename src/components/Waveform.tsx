@@ -1,0 +1,69 @@
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { decodePeaks } from '../audio/peaks';
+import { usePlaybackProgress } from '../hooks/usePlayback';
+import {
+  getPlayheadMs,
+  type PlaybackState,
+} from '../services/playback/playbackState';
+import { getExcerptRange, type Excerpt } from '../services/playback/programs';
+import type { TabName } from '../types/library';
+import { Bars } from '../ui/Bars';
+import { useWidth } from '../ui/useWidth';
+
+const UNPLAYED_OPACITY = 0.32;
+
+interface WaveformProps extends Excerpt {
+  /** The tab whose playback fills it. */
+  tab: TabName;
+  color: 'recording' | 'exemplar';
+  height: number;
+}
+
+/** The waveform of a file or of a range of it, filled up to the playhead. */
+export function Waveform({
+  audio,
+  range,
+  tab,
+  color,
+  height,
+}: WaveformProps): ReactElement {
+  const { width, onLayout } = useWidth();
+  const { filePath, durationMs } = audio;
+  const { startMs, endMs } = getExcerptRange({ audio, range });
+  const peaks = decodePeaks(audio.peaks);
+  const amplitudes = peaks.slice(
+    Math.floor((startMs / durationMs) * peaks.length),
+    Math.ceil((endMs / durationMs) * peaks.length),
+  );
+
+  const progress = usePlaybackProgress(
+    tab,
+    useCallback(
+      (state: PlaybackState) =>
+        ((getPlayheadMs(state, filePath) ?? startMs) - startMs) /
+        (endMs - startMs),
+      [filePath, startMs, endMs],
+    ),
+  );
+  const playedStyle = useAnimatedStyle(() => ({
+    width: Math.max(0, progress.value) * width,
+  }));
+
+  const barProps = { amplitudes, width, height, color };
+  return (
+    <View aria-hidden onLayout={onLayout} style={{ height }}>
+      <View style={styles.layer}>
+        <Bars {...barProps} opacity={UNPLAYED_OPACITY} />
+      </View>
+      <Animated.View style={[styles.layer, playedStyle]}>
+        <Bars {...barProps} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', overflow: 'hidden' },
+});

@@ -1,0 +1,33 @@
+import { deleteTopics } from '../services/deletion';
+import { formatCount } from '../text/labels';
+import type { TopicData } from '../types/library';
+import { useDialogs } from '../ui/useDialogs';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+/** Returns a function that asks for confirmation and then deletes the topic. */
+export function useDeleteTopic(): (topicData: TopicData) => Promise<void> {
+  const services = useServices();
+  const runAction = useAction();
+  const { askConfirmation } = useDialogs();
+  return async ({ topic, recordings, exemplars, segments }) => {
+    const isConfirmed = await askConfirmation({
+      title: `Delete “${topic.title}”?`,
+      message: `This also deletes its ${formatCount(
+        recordings.length,
+        'recording',
+      )}, ${formatCount(exemplars.length, 'exemplar')} and ${formatCount(
+        segments.length,
+        'segment',
+      )}.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runAction(
+        deleteTopics(services, [topic.id]),
+        'Could not delete the topic',
+      );
+    }
+  };
+}

@@ -1,0 +1,58 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import type { ReactElement } from 'react';
+import { useBusyAction } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
+import { importFiles, type ImportKind } from '../../../services/importing';
+import { formatCount } from '../../../text/labels';
+import { Button } from '../../../ui/Button';
+import { useOverlays } from '../../../ui/overlays';
+import { selectItem, useSelectionStore } from '../topicSelection';
+import { ImportResultsSheet } from './ImportResultsSheet';
+
+interface ImportButtonProps {
+  topicId: string;
+  kind: ImportKind;
+}
+
+export function ImportButton({
+  topicId,
+  kind,
+}: ImportButtonProps): ReactElement {
+  const services = useServices();
+  const { notices, devices, playback, recording } = services;
+  const selectionStore = useSelectionStore();
+  const { openOverlay } = useOverlays();
+  const { isBusy, runAction } = useBusyAction();
+  const isRecording = kind === 'recording';
+
+  async function pickAndImport(): Promise<void> {
+    playback.stop();
+    recording.stopRecording('stopped');
+    const pickedFiles = await devices.filePicker.pickAudioFiles();
+    const results = await importFiles(services, topicId, kind, pickedFiles);
+    const lastItemId = results.findLast(({ itemId }) => itemId)?.itemId;
+    const errorMessage = results.find(({ itemId }) => !itemId)?.errorMessage;
+    if (lastItemId) {
+      const tab = isRecording ? 'recordings' : 'exemplars';
+      selectItem(selectionStore, tab, lastItemId);
+    }
+    if (errorMessage && results.length === 1) {
+      notices.showNotice({ kind: 'error', message: errorMessage });
+    } else if (errorMessage) {
+      openOverlay(<ImportResultsSheet results={results} />);
+    } else if (lastItemId) {
+      notices.showInfo(`Imported ${formatCount(results.length, 'file')}`);
+    }
+  }
+
+  return (
+    <Button
+      label={isRecording ? 'Import' : 'Import file'}
+      icon={isRecording ? FilePlus : undefined}
+      size="small"
+      variant="secondary"
+      isLoading={isBusy}
+      onPress={() => runAction(pickAndImport(), 'Could not open the files')}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+interface TextSelection {
+  start: number;
+  end: number;
+}
+
+/** The state that the IPA field shares with its row of keys. */
+export interface IpaEditor {
+  ipa: string;
+  selection: TextSelection;
+  /** True while the keyboard is open for the IPA field. */
+  isTyping: boolean;
+  setIpa(ipa: string): void;
+  setSelection(selection: TextSelection): void;
+  setIsFocused(isFocused: boolean): void;
+  /** Replaces the selection, and puts the caret after `symbol`. */
+  insertSymbol(symbol: string): void;
+}
+
+export function useIpaEditor(
+  ipa: string,
+  setIpa: (ipa: string) => void,
+): IpaEditor {
+  const [selection, setSelection] = useState({
+    start: ipa.length,
+    end: ipa.length,
+  });
+  const [isFocused, setIsFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return {
+    ipa,
+    selection,
+    isTyping: isFocused && isKeyboardVisible,
+    setIpa,
+    setSelection,
+    setIsFocused,
+    insertSymbol(symbol) {
+      const textBeforeCaret = ipa.slice(0, selection.start) + symbol;
+      setIpa(textBeforeCaret + ipa.slice(selection.end));
+      setSelection({
+        start: textBeforeCaret.length,
+        end: textBeforeCaret.length,
+      });
+    },
+  };
+}
