@@ -80,8 +80,8 @@ async function processEntries<Entry extends { recording: Recording }>(
 
 /**
  * Measures the silence in all takes and attempts. It leaves out those that were
- * trimmed before: with no silence left to show their noise floor, a second
- * pass could cut quiet speech, and a bulk trim has no Undo.
+ * trimmed before, so that repeated runs stay quick and never put a file through
+ * a lossy encoder again.
  */
 export async function planBulkTrim(
   context: BulkContext,

@@ -4,7 +4,7 @@ import type { Recording } from '../../types/records';
 import { decodeForAnalysis } from '../audioFiles';
 import type { ServiceContext } from '../context';
 
-/** Bounds memory, and the time for which one chunk's analysis blocks the UI. */
+/** Bounds memory, and the delay before a cancellation takes effect. */
 const CHUNK_MS = 10 * 1000;
 const MIN_RESULT_MS = 200;
 /** A smaller difference is codec padding: any silence that trim removes is longer. */

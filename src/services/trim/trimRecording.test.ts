@@ -224,7 +224,9 @@ describe('trim', () => {
     const take = await addTake(services, topicId, PADDED_SPEECH);
     runDuringConversion(() => deleteRecords(services, [take]));
     await expect(trimWithUndo(services, take)).rejects.toThrow('has changed');
-    expect(services.devices.fileSystem.getUsedBytes()).toBe(0);
+    const { fileSystem } = services.devices;
+    expect(listStoredFiles()).toEqual([]);
+    expect(fileSystem.listFilePaths(fileSystem.cacheDirectory)).toEqual([]);
   });
 
   test('keeps the original when the disk is full', async () => {
