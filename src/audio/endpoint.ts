@@ -9,7 +9,7 @@ import {
 } from './speechActivity';
 
 /** The silence that ends an utterance that is probably complete. */
-const END_SILENCE_MS = 1300;
+const END_SILENCE_MS = 1250;
 
 /** The silence that ends an utterance that probably has more to come. */
 const HESITATION_SILENCE_MS = 2500;
