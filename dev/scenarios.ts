@@ -1,3 +1,5 @@
+import { createServices } from '../src/services/createServices';
+import { seedLargeLibrary } from '../test/fixtures/largeLibrary';
 import type { BrowserDevices } from './devices/createBrowserDevices';
 import { seedSampleLibrary } from './sample/seedSampleLibrary';
 
@@ -33,10 +35,17 @@ async function seedDamagedStore(devices: BrowserDevices): Promise<void> {
   await devices.keyValueStore.setMany({ [recordingKeys[0]]: '[{"id":' });
 }
 
+async function seedYearOfTakes(devices: BrowserDevices): Promise<void> {
+  const services = createServices(devices);
+  await services.store.loadLibrary();
+  await seedLargeLibrary(services, 20000);
+}
+
 /** Selected with `?scenario=NAME`. Each has its own storage. */
 export const SCENARIOS: Record<string, Scenario> = {
   default: { seed: seedSampleLibrary },
   empty: {},
+  large: { seed: seedYearOfTakes },
   'microphone-denied': configureAfterSeeding(({ recorder }) => {
     recorder.requestPermission = async () => 'denied';
   }),

@@ -8,7 +8,7 @@ const INT16_RANGE = 32768;
 
 const LEARNER_VOICE = 'en-us+m3';
 const LEARNER_GAIN = 0.6;
-const LEARNER_PAUSE_MS = 400;
+const LEARNER_PAUSE_MS = 650;
 
 let workerPromise: Promise<EspeakWorker> | undefined;
 

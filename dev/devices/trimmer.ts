@@ -13,7 +13,11 @@ import type { Trimmer } from '../../src/types/audioDevices';
 import type { FakeFileSystem } from '../../test/fakes/fileSystem';
 
 const ENCODINGS = {
-  m4a: { Format: Mp4OutputFormat, audio: { codec: 'aac', bitrate: 64000 } },
+  // At 16 kHz the encoder can loop forever on digital silence.
+  m4a: {
+    Format: Mp4OutputFormat,
+    audio: { codec: 'aac', bitrate: 96000, sampleRate: 48000 },
+  },
   wav: { Format: WavOutputFormat, audio: { codec: 'pcm-s16' } },
 } as const;
 

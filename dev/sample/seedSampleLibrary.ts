@@ -14,6 +14,7 @@ import {
 } from '../../src/services/recording/captureFile';
 import { saveCapture } from '../../src/services/recording/saveCapture';
 import { updateSettings } from '../../src/services/settings';
+import { createTag } from '../../src/services/tags';
 import { createTopic, toggleTopicFavorite } from '../../src/services/topics';
 import { loadItemWords } from '../../src/services/transcription/transcripts';
 import { transcribeToIpa } from '../../src/text/ipa';
@@ -167,8 +168,9 @@ export async function seedSampleLibrary(
   const { recordFormat } = services.store.getLibrary().settings;
   await updateSettings(services, { recordFormat: 'wav' });
 
-  const tags = SAMPLE_TAGS.map(tag => ({ ...tag, id: createUuid() }));
-  await services.store.commit(library => ({ ...library, tags }));
+  for (const tag of SAMPLE_TAGS) {
+    await createTag(services, tag);
+  }
   // A new topic goes to the top of the list.
   for (const sample of [...SAMPLE_TOPICS].reverse()) {
     await addTopic(seeder, sample);

@@ -21,7 +21,7 @@ interface WaveformProps extends Excerpt {
   height: number;
 }
 
-/** The waveform of a file or of a range of it, filled up to the playhead. */
+/** The waveform of a file or of a range of it, filled up to the playhead, or whole while its tab plays nothing. */
 export function Waveform({
   audio,
   range,
@@ -42,8 +42,10 @@ export function Waveform({
     tab,
     useCallback(
       (state: PlaybackState) =>
-        ((getPlayheadMs(state, filePath) ?? startMs) - startMs) /
-        (endMs - startMs),
+        state.program
+          ? ((getPlayheadMs(state, filePath) ?? startMs) - startMs) /
+            (endMs - startMs)
+          : 1,
       [filePath, startMs, endMs],
     ),
   );

@@ -1,3 +1,4 @@
+import { createHolds } from '../storage/holds';
 import type { KeepAwake, Unsubscribe } from '../types/devices';
 
 export interface WakeLock {
@@ -6,16 +7,6 @@ export interface WakeLock {
 }
 
 export function createWakeLock(keepAwake: KeepAwake): WakeLock {
-  const holders = new Set<symbol>();
-  return {
-    acquireWakeLock() {
-      const holder = Symbol('wake lock holder');
-      holders.add(holder);
-      keepAwake.setKeepAwake(true);
-      return () => {
-        holders.delete(holder);
-        keepAwake.setKeepAwake(holders.size > 0);
-      };
-    },
-  };
+  const holds = createHolds(isHeld => keepAwake.setKeepAwake(isHeld));
+  return { acquireWakeLock: holds.acquireHold };
 }

@@ -9,6 +9,7 @@ import {
   type StorageDevices,
 } from './cleanup';
 import { EMPTY_LIBRARY } from './defaults';
+import { createHolds } from './holds';
 import { readJsonValues, removeKeys } from './jsonValues';
 import { getTranscriptKey, type Pointer } from './keys';
 import { getLibraryDirectory } from './paths';
@@ -64,7 +65,7 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
     loadError: null,
   }));
   const enqueue = pLimit(1);
-  const cleanupSuspensions = new Set<symbol>();
+  const cleanupSuspensions = createHolds();
   let currentPointer: Pointer | null = null;
   let isCleanupDeferred = false;
 
@@ -89,7 +90,7 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
   }
 
   async function runCleanup(cleanup: () => Promise<void>): Promise<void> {
-    if (cleanupSuspensions.size > 0) {
+    if (cleanupSuspensions.isHeld()) {
       isCleanupDeferred = true;
       return;
     }
@@ -207,10 +208,9 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
     },
 
     suspendCleanup() {
-      const suspension = Symbol('cleanup suspension');
-      cleanupSuspensions.add(suspension);
+      const releaseHold = cleanupSuspensions.acquireHold();
       return async () => {
-        cleanupSuspensions.delete(suspension);
+        releaseHold();
         if (isCleanupDeferred) {
           isCleanupDeferred = false;
           await removeOrphans();

@@ -45,7 +45,7 @@ export interface PlaybackHandle {
 }
 
 export interface Player {
-  /** Starts all tracks together with pitch preserved. Rejects when a file is unreadable. */
+  /** Starts all tracks together with pitch preserved. Works during a recording too. Rejects when a file is unreadable. */
   playTracks(
     tracks: PlayerTrack[],
     speed: number,

@@ -115,7 +115,7 @@ export const FocusSegmentSchema = v.object({
   id: IdSchema,
   topicId: IdSchema,
   words: v.string(),
-  /** Which occurrence of the words in the source was selected, from 0. */
+  /** Which occurrence of the words was selected, counting from 0 at the start of the text. */
   occurrenceIndex: v.number(),
   sourceOwnerId: IdSchema,
   sourceStartMs: v.number(),

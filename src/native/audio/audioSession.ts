@@ -39,7 +39,8 @@ export interface AudioSession {
   getContext(): AudioContext;
   /**
    * Prepares the system for `mode` and returns the function that releases the
-   * lease. Recording interrupts playback; nothing can start during a recording.
+   * lease. A recording interrupts playback. Playback during a recording, such
+   * as the hands-free cue, shares the recording's session.
    */
   acquireLease(
     mode: SessionMode,
@@ -100,14 +101,15 @@ export function createAudioSession(): AudioSession {
     mode: SessionMode,
     onInterruption: () => void,
   ): Promise<Unsubscribe> {
-    if ([...leases].some(lease => lease.mode === 'recording')) {
-      throw new Error(`Cannot start ${mode} during a recording`);
-    }
+    const isRecording = [...leases].some(lease => lease.mode === 'recording');
     if (mode === 'recording') {
+      if (isRecording) {
+        throw new Error('Cannot start recording during a recording');
+      }
       [...leases].forEach(lease => lease.onInterruption());
     }
     try {
-      await activateSession(mode);
+      await (isRecording ? getContext().resume() : activateSession(mode));
     } catch (error) {
       restartIdleTimeout();
       throw error;

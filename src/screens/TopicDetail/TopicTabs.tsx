@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { TabName, TopicData } from '../../types/library';
@@ -37,6 +40,10 @@ export function TopicTabs({
     }
   }
 
+  function renderTabBar({ navigation }: BottomTabBarProps): ReactElement {
+    return <TabBar topicData={topicData} onSelectTab={navigation.navigate} />;
+  }
+
   return (
     <Tabs.Navigator
       initialRouteName={initialTab}
@@ -45,9 +52,7 @@ export function TopicTabs({
       screenListeners={({ route }) => ({
         focus: () => handleTabFocus(route.name),
       })}
-      tabBar={({ navigation }) => (
-        <TabBar topicData={topicData} onSelectTab={navigation.navigate} />
-      )}
+      tabBar={renderTabBar}
     >
       {TAB_SCREENS.map(([name, TabScreen]) => (
         <Tabs.Screen key={name} name={name}>

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createHolds } from '../../storage/holds';
 import { findTopicData } from '../../storage/queries';
 import { hasFile } from '../../storage/references';
 import type { Unsubscribe } from '../../types/devices';
@@ -26,7 +27,7 @@ export interface PlaybackService {
   stop(): void;
   /** Moves within the current step, loading `program` paused if it is not the loaded one. */
   seekTo(program: Program, positionMs: number): void;
-  /** Keeps the microphone from recording playback: nothing starts until the returned function is called. */
+  /** Pauses for a capture or for the background. Nothing starts until the returned function is called. */
   blockPlayback(): Unsubscribe;
 }
 
@@ -54,7 +55,7 @@ export function createPlaybackService(
   let cancelActivity: Unsubscribe | undefined;
   let finishRun: ((hasEnded: boolean) => void) | undefined;
   let isInGap = false;
-  let isBlocked = false;
+  const blocks = createHolds();
 
   function endRun(hasEnded: boolean, changes: Partial<PlaybackState>): void {
     cancelActivity?.();
@@ -140,7 +141,7 @@ export function createPlaybackService(
     stop,
 
     play(program, position = START_POSITION) {
-      if (isBlocked) {
+      if (blocks.isHeld()) {
         return Promise.resolve(false);
       }
       finishRun?.(false);
@@ -173,10 +174,7 @@ export function createPlaybackService(
 
     blockPlayback() {
       pause();
-      isBlocked = true;
-      return () => {
-        isBlocked = false;
-      };
+      return blocks.acquireHold();
     },
   };
 }

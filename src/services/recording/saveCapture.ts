@@ -19,6 +19,7 @@ import {
 import { withTemporaryDirectory } from '../temporaryFiles';
 import { createTopic } from '../topics';
 import { getCapturePath, type Capture } from './captureFile';
+import { getNextRecordingName } from './recordingNames';
 
 const MIN_TAKE_MS = 500;
 
@@ -75,9 +76,7 @@ function addCapturedRecording(
   const segment = findById(segments, segmentId);
   const withRecording = prependRecording(topicData, {
     ...fields,
-    name: segment
-      ? `Attempt ${segment.nextAttemptNumber}`
-      : `Take ${topic.nextTakeNumber}`,
+    name: getNextRecordingName(topicData, segmentId),
     source: 'mic',
     sentenceText:
       sentenceIndex === null

@@ -1,3 +1,4 @@
+import { createHolds } from '../../storage/holds';
 import { memoizeByReference } from '../../storage/memoize';
 import { findItem, findLatest } from '../../storage/queries';
 import { updateItem } from '../../storage/updates';
@@ -46,7 +47,9 @@ export function createTranscriptionQueue(
 ): TranscriptionQueue {
   const { store, devices, notices } = context;
   const estimator = createTimingEstimator(context);
-  const suspensions = new Set<symbol>();
+  const suspensions = createHolds(isSuspended =>
+    isSuspended ? job?.controller.abort() : runNextJob(),
+  );
   let isStarted = false;
   let job: { item: AudioItem; controller: AbortController } | null = null;
 
@@ -100,18 +103,8 @@ export function createTranscriptionQueue(
     );
   }
 
-  function suspendTranscription(): Unsubscribe {
-    const suspension = Symbol('transcription suspension');
-    suspensions.add(suspension);
-    job?.controller.abort();
-    return () => {
-      suspensions.delete(suspension);
-      runNextJob();
-    };
-  }
-
   async function runNextJob(): Promise<void> {
-    if (job || !isStarted || suspensions.size > 0) {
+    if (job || !isStarted || suspensions.isHeld()) {
       return;
     }
     const item = findNextPending(store.getLibrary());
@@ -123,14 +116,14 @@ export function createTranscriptionQueue(
       await transcribeItem(item, job.controller.signal);
     } catch (error) {
       notices.showError(error, 'Could not save the transcript');
-      devices.timer.startTimeout(suspendTranscription(), RETRY_DELAY_MS);
+      devices.timer.startTimeout(suspensions.acquireHold(), RETRY_DELAY_MS);
     }
     job = null;
     runNextJob();
   }
 
   return {
-    suspendTranscription,
+    suspendTranscription: suspensions.acquireHold,
 
     startTranscription() {
       isStarted = true;
