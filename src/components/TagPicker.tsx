@@ -38,7 +38,12 @@ export function TagPicker({
     );
   }
 
+  /** Also runs when the field loses focus, so that a typed name is not lost. */
   async function addTag(name: string): Promise<void> {
+    if (name.trim() === '') {
+      changeName(null);
+      return;
+    }
     try {
       const tagId = await findOrCreateTag(services, name);
       if (!selectedIds.includes(tagId)) {
@@ -62,13 +67,15 @@ export function TagPicker({
             style={styles.pill}
           />
         ))}
-        <Button
-          label={newName === null ? 'New tag' : 'Cancel new tag'}
-          icon={newName === null ? Plus : undefined}
-          size="small"
-          variant="secondary"
-          onPress={() => changeName(newName === null ? '' : null)}
-        />
+        {newName === null && (
+          <Button
+            label="New tag"
+            icon={Plus}
+            size="small"
+            variant="secondary"
+            onPress={() => changeName('')}
+          />
+        )}
       </View>
       {newName !== null && (
         <View style={styles.form}>
@@ -85,6 +92,7 @@ export function TagPicker({
               errorMessage={errorMessage}
               onChangeText={changeName}
               onSubmitEditing={() => addTag(newName)}
+              onBlur={() => addTag(newName)}
             />
           </View>
           <Button label="Add" onPress={() => addTag(newName)} />

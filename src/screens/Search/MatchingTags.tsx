@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TagChip } from '../../components/TagChip';
+import { TagChips } from '../../components/TagChips';
 import { spacing } from '../../design/tokens';
+import { findById } from '../../storage/queries';
 import type { Tag } from '../../types/records';
 
 interface MatchingTagsProps {
@@ -15,21 +16,14 @@ export function MatchingTags({
   tags,
   tagIds,
 }: MatchingTagsProps): ReactElement | null {
-  const ownTags = tags.filter(({ id }) => tagIds.includes(id));
-  return ownTags.length === 0 ? null : (
+  const matchingIds = tagIds.filter(id => findById(tags, id));
+  return matchingIds.length === 0 ? null : (
     <View style={styles.tags}>
-      {ownTags.map(tag => (
-        <TagChip key={tag.id} tag={tag} />
-      ))}
+      <TagChips tagIds={matchingIds} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    marginTop: spacing.xs,
-  },
+  tags: { marginTop: spacing.xs },
 });

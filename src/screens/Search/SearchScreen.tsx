@@ -1,14 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { ScreenProps } from '../../navigation/routes';
 import { MIN_QUERY_LENGTH, searchLibrary } from '../../services/search';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ScrollPage } from '../../ui/ScrollPage';
 import { ResultList } from './ResultList';
 import { SearchHeader } from './SearchHeader';
 
@@ -34,7 +33,10 @@ export function SearchScreen({
       );
     }
     return (
-      <ScrollPage>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.message}
+      >
         {results ? (
           <EmptyState
             icon={SearchX}
@@ -48,7 +50,7 @@ export function SearchScreen({
             message={`Type at least ${MIN_QUERY_LENGTH} characters of a title, text, IPA, tag, transcript or take name.`}
           />
         )}
-      </ScrollPage>
+      </ScrollView>
     );
   }, [topics, tags, deferredQuery, navigation]);
 
@@ -68,4 +70,5 @@ export function SearchScreen({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  message: { flexGrow: 1 },
 });

@@ -38,7 +38,6 @@ export function TopicResult({
           <HighlightedText
             variant="ipaSmall"
             color="secondaryText"
-            numberOfLines={1}
             text={formatIpa(topic.ipa)}
             foldedQuery={foldedQuery}
           />

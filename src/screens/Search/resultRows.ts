@@ -2,7 +2,7 @@ import type { SearchGroup } from '../../services/search';
 import type { AudioItem, TopicData } from '../../types/library';
 
 /** A phrase of a topic's text matches all its takes, which would bury the next topic. */
-const COLLAPSED_ITEM_COUNT = 3;
+const COLLAPSED_ITEM_COUNT = 5;
 
 export type ResultRow = {
   key: string;

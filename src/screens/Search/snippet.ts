@@ -1,6 +1,8 @@
 import { findMatchRange } from '../../text/highlight';
 
-/** Keeps the match within the first line of a row on a small phone. */
+/** About one line of a row on a small phone. A longer prefix could push the match out of view. */
+const MAX_PREFIX_LENGTH = 30;
+/** What remains of a longer prefix. */
 const LEADING_CONTEXT_LENGTH = 20;
 /** More than two lines hold, so that the row's own ellipsis ends the text. */
 const TRAILING_CONTEXT_LENGTH = 160;
@@ -17,7 +19,7 @@ function collapseWhitespace(text: string): string {
 
 function shortenPrefix(prefix: string): string {
   const characters = Array.from(prefix);
-  if (characters.length <= LEADING_CONTEXT_LENGTH) {
+  if (characters.length <= MAX_PREFIX_LENGTH) {
     return prefix;
   }
   const context = characters.slice(-LEADING_CONTEXT_LENGTH).join('');

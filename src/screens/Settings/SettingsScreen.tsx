@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
-import { spacing } from '../../design/tokens';
 import { useAction } from '../../hooks/useAction';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
@@ -20,6 +19,7 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Stepper } from '../../ui/Stepper';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ControlRow } from './ControlRow';
 import { DefaultVoiceSheet } from './DefaultVoiceSheet';
 import { PrivacyPromise } from './PrivacyPromise';
 
@@ -56,35 +56,33 @@ export function SettingsScreen({
       <ScrollPage>
         <SectionLabel title="Recording" />
         <RowGroup>
-          <ListRow
-            title="Format"
-            subtitle={FORMAT_DESCRIPTIONS[settings.recordFormat]}
-            trailing={
-              <View style={styles.formatControl}>
-                <SegmentedControl
-                  label="Recording format"
-                  options={FORMAT_OPTIONS}
-                  value={settings.recordFormat}
-                  onChange={recordFormat => saveSettings({ recordFormat })}
-                />
-              </View>
-            }
-          />
-          <ListRow
-            title="Silence threshold"
-            subtitle="Trim removes only sound quieter than this"
-            trailing={
-              <Stepper
-                name="silence threshold"
-                valueText={`−${Math.abs(settings.silenceThresholdDb)} dB`}
-                value={settings.silenceThresholdDb}
-                {...THRESHOLD_RANGE_DB}
-                onChange={silenceThresholdDb =>
-                  saveSettings({ silenceThresholdDb })
-                }
+          <ControlRow
+            title="File format"
+            description={FORMAT_DESCRIPTIONS[settings.recordFormat]}
+          >
+            <View style={styles.formatControl}>
+              <SegmentedControl
+                label="Recording format"
+                options={FORMAT_OPTIONS}
+                value={settings.recordFormat}
+                onChange={recordFormat => saveSettings({ recordFormat })}
               />
-            }
-          />
+            </View>
+          </ControlRow>
+          <ControlRow
+            title="Silence threshold"
+            description="Trim removes only sound quieter than this"
+          >
+            <Stepper
+              name="silence threshold"
+              valueText={`−${Math.abs(settings.silenceThresholdDb)} dB`}
+              value={settings.silenceThresholdDb}
+              {...THRESHOLD_RANGE_DB}
+              onChange={silenceThresholdDb =>
+                saveSettings({ silenceThresholdDb })
+              }
+            />
+          </ControlRow>
         </RowGroup>
 
         <SectionLabel title="Words" />
@@ -137,5 +135,5 @@ export function SettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  formatControl: { width: 124, marginLeft: spacing.xs },
+  formatControl: { width: 128 },
 });

@@ -3,22 +3,21 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import prettyBytes from 'pretty-bytes';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../../design/theme';
 import { spacing } from '../../../design/tokens';
-import { useAsyncValue } from '../../../hooks/useAsyncValue';
+import { useBackups } from '../../../hooks/useBackups';
 import { useLibrary } from '../../../hooks/useLibrary';
 import { useServices } from '../../../hooks/useServices';
-import { listBackups } from '../../../services/backup/keptBackups';
 import { getLibraryStatistics } from '../../../services/statistics';
-import { getLibraryBytes } from '../../../services/storageUsage';
+import { getLibraryBytes, sumBytes } from '../../../services/storageUsage';
 import { formatShortDate } from '../../../text/dates';
-import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/ListRow';
 import { useOverlays } from '../../../ui/overlays';
 import { RowGroup } from '../../../ui/RowGroup';
+import { Touchable } from '../../../ui/Touchable';
 import { ActivityGrid } from './ActivityGrid';
 import { MenuHeader } from './MenuHeader';
 import { StatisticsRow } from './StatisticsRow';
@@ -29,24 +28,18 @@ interface SideMenuProps {
 
 export function SideMenu({ onNavigate }: SideMenuProps): ReactElement {
   const styles = useStyles();
-  const services = useServices();
   const { closeOverlay } = useOverlays();
   const { top, bottom } = useSafeAreaInsets();
-  const { timer } = services.devices;
+  const { timer } = useServices().devices;
   const library = useLibrary(current => current);
   const statistics = useMemo(
     () => getLibraryStatistics(library, timer.getTime()),
     [library, timer],
   );
-  const backups = useAsyncValue(
-    useCallback(() => listBackups(services), [services]),
-  ).value;
+  const backups = useBackups().value;
 
   // The Storage screen's total includes the backups, so this one waits for them.
-  const storageBytes = backups?.reduce(
-    (total, { sizeBytes }) => total + sizeBytes,
-    getLibraryBytes(library),
-  );
+  const storageBytes = backups && getLibraryBytes(library) + sumBytes(backups);
   const lastBackupAt = Math.max(
     library.settings.lastExportAt ?? 0,
     ...(backups ?? []).map(({ createdAt }) => createdAt),
@@ -67,53 +60,49 @@ export function SideMenu({ onNavigate }: SideMenuProps): ReactElement {
   ] as const;
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label="Menu"
-      style={[styles.panel, { paddingTop: top }]}
-    >
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: bottom + spacing.md },
-        ]}
-      >
-        <MenuHeader />
-        <StatisticsRow statistics={statistics} />
-        <ActivityGrid dailyTakeCounts={statistics.dailyTakeCounts} />
-        <RowGroup variant="plain">
-          {rows.map(({ route, icon, value }) => (
-            <ListRow
-              key={route}
-              title={route}
-              icon={icon}
-              value={value}
-              hasChevron
-              onPress={() => onNavigate(route)}
-            />
-          ))}
-        </RowGroup>
-        <Button
-          label="Close menu"
-          size="small"
-          variant="secondary"
-          onPress={closeOverlay}
-          style={styles.closeButton}
-        />
-      </ScrollView>
+    <View role="dialog" aria-modal aria-label="Menu" style={styles.overlay}>
+      <View style={[styles.panel, { paddingTop: top }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: bottom + spacing.md },
+          ]}
+        >
+          <MenuHeader />
+          <StatisticsRow statistics={statistics} />
+          <ActivityGrid dailyTakeCounts={statistics.dailyTakeCounts} />
+          <RowGroup variant="plain">
+            {rows.map(({ route, icon, value }) => (
+              <ListRow
+                key={route}
+                title={route}
+                icon={icon}
+                value={value}
+                hasChevron
+                onPress={() => onNavigate(route)}
+              />
+            ))}
+          </RowGroup>
+        </ScrollView>
+      </View>
+      {/* Covers the backdrop, which a screen reader cannot focus. */}
+      <Touchable
+        label="Close menu"
+        onPress={closeOverlay}
+        style={styles.closeArea}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  panel: { flex: 1, width: '80%', maxWidth: 360, backgroundColor: colors.card },
+  overlay: { flex: 1, alignSelf: 'stretch', flexDirection: 'row' },
+  panel: { width: '80%', maxWidth: 360, backgroundColor: colors.card },
   content: {
-    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.xl,
   },
-  closeButton: { alignSelf: 'flex-start', marginTop: 'auto' },
+  closeArea: { flex: 1 },
 }));
