@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { listBackups } from '../../src/services/backup/keptBackups';
+import { getCapturesDirectory } from '../../src/services/recording/captureFile';
 import { updateSettings } from '../../src/services/settings';
 import { getLibrariesDirectory } from '../../src/storage/paths';
 import { collectReferences } from '../../src/storage/references';
@@ -14,6 +16,8 @@ import { launchVariedLibrary } from '../support/seedVariedLibrary';
 import { interceptCalls } from './interceptCalls';
 import { OPERATIONS, type Fixture } from './operations';
 
+/** Half a second of 16-bit samples at 16 kHz. */
+const MIN_TAKE_BYTES = 16000;
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Returns the contents with each id replaced by its rank, since new ids are random. */
@@ -35,6 +39,13 @@ async function readState(services: TestServices): Promise<unknown> {
       return `id ${ranks.get(id)}`;
     }),
   );
+}
+
+/** True once the microphone has delivered a whole take, which no later fault may lose. */
+function hasCapturedTake({ fileSystem }: FakeDevices) {
+  return fileSystem
+    .listFilePaths(getCapturesDirectory(fileSystem))
+    .some(path => fileSystem.getFileBytes(path).length > MIN_TAKE_BYTES);
 }
 
 async function runToCompletion(
@@ -125,7 +136,10 @@ describe.each(OPERATIONS)('$name', operation => {
   });
 
   test('leaves the library wholly before or after when any one call fails', async () => {
-    for (const [failingIndex, { methodName }] of killPoints.entries()) {
+    for (const [
+      failingIndex,
+      { methodName, devices },
+    ] of killPoints.entries()) {
       const fault = `error in call ${failingIndex} (${methodName})`;
       const services = await relaunchServices(initial);
       let isInjected = false;
@@ -149,15 +163,24 @@ describe.each(OPERATIONS)('$name', operation => {
       }
       const relaunched = await relaunchServices(services);
       // A take whose save failed is recovered at launch. Nothing else changes.
-      expect([state, stateAfter]).toContainEqual(await readState(relaunched));
+      const isRecovered =
+        hasCapturedTake(devices) && isDeepStrictEqual(state, stateBefore);
+      expect({ fault, state: await readState(relaunched) }).toEqual({
+        fault,
+        state: isRecovered ? stateAfter : state,
+      });
       await checkFiles(relaunched, initialBackupCount);
     }
   });
 
   test('leaves the library wholly before or after when the app is killed at any call', async () => {
     for (const [index, { methodName, devices }] of killPoints.entries()) {
-      const relaunched = await launchServices(devices);
-      await checkOutcome(relaunched, `kill at call ${index} (${methodName})`);
+      const fault = `kill at call ${index} (${methodName})`;
+      const relaunched = await launchServices(restartDevices(devices));
+      const state = await checkOutcome(relaunched, fault);
+      if (hasCapturedTake(devices)) {
+        expect({ fault, state }).toEqual({ fault, state: stateAfter });
+      }
       await checkFiles(relaunched, initialBackupCount);
     }
   });

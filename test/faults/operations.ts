@@ -6,8 +6,14 @@ import {
 import { updateSettings } from '../../src/services/settings';
 import { planBulkTrim, runBulkTrim } from '../../src/services/trim/bulkTrim';
 import { trimWithUndo } from '../../src/services/trim/trimRecording';
+import { MAX_KEYS_PER_CALL } from '../../src/storage/jsonValues';
 import { createSpeechSamples } from '../fixtures/audio';
-import { DAY_MS, exportArchive, restoreArchive } from '../support/backups';
+import {
+  DAY_MS,
+  editJson,
+  exportArchive,
+  restoreArchive,
+} from '../support/backups';
 import type { TestServices } from '../support/launchServices';
 import { addTake } from '../support/seedLibrary';
 import {
@@ -52,6 +58,15 @@ async function trimInBulk(services: TestServices, skippedIds: string[] = []) {
 async function deleteSomeRecords(services: TestServices, fixture: Fixture) {
   await deleteTopics(services, [fixture.coffeeId]);
   await deleteRecords(services, [fixture.attempt, fixture.exemplar]);
+}
+
+/** Adds so many topics that their keys do not fit in one transaction. */
+function addEmptyTopics(archive: Uint8Array) {
+  return editJson(archive, ({ topics }) => {
+    for (let index = 0; index < MAX_KEYS_PER_CALL / 4; index++) {
+      topics.push({ ...topics[0], id: String(index).padStart(36, '0') });
+    }
+  });
 }
 
 export const OPERATIONS: Operation[] = [
@@ -138,5 +153,11 @@ export const OPERATIONS: Operation[] = [
     name: 'Merge',
     prepare: deleteSomeRecords,
     run: (services, { archive }) => restoreArchive(services, archive, 'merge'),
+  },
+  {
+    name: 'Merge of more keys than one transaction holds',
+    prepare: deleteSomeRecords,
+    run: (services, { archive }) =>
+      restoreArchive(services, addEmptyTopics(archive), 'merge'),
   },
 ];

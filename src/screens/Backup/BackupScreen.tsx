@@ -49,7 +49,7 @@ export function BackupScreen({
         <BackupList
           emptyMessage={
             isAutomatic
-              ? 'No backups yet. When one is due and your library has changed, it is made as you open the app.'
+              ? 'No backups yet. Sayback makes one when you open it after practicing.'
               : 'No backups on this phone. Turn on automatic backup to undo a mistaken deletion later.'
           }
         />

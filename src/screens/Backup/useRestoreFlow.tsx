@@ -16,8 +16,8 @@ import { RestoreSummarySheet } from './RestoreSummarySheet';
 import { TaskProgress } from './TaskProgress';
 
 interface RestoreFlow {
-  restoreSource(source: RestoreSource): Promise<void>;
-  restorePickedFile(): Promise<void>;
+  restoreSource(source: RestoreSource): void;
+  restorePickedFile(): void;
 }
 
 function renderResult({ mode, counts }: RestoreResult): ReactElement {
@@ -81,23 +81,19 @@ export function useRestoreFlow(): RestoreFlow {
     return mode;
   }
 
-  async function restoreSource(source: RestoreSource): Promise<void> {
+  function restoreSource(source: RestoreSource): void {
     showProgress('Opening the backup');
-    try {
-      const result = await backup.restoreBackup(source, askForMode);
-      await (result ? openOverlay(renderResult(result)) : closeOverlay());
-    } catch (error) {
-      await openOverlay(renderFailure(error));
-    }
+    backup.restoreBackup(source, askForMode).then(
+      result => (result ? openOverlay(renderResult(result)) : closeOverlay()),
+      error => openOverlay(renderFailure(error)),
+    );
   }
 
-  async function restorePickedFile(): Promise<void> {
-    const pickedFile = await devices.filePicker
-      .pickArchive()
-      .catch(error => notices.showError(error, 'Could not open the file'));
-    if (pickedFile) {
-      await restoreSource(pickedFile);
-    }
+  function restorePickedFile(): void {
+    devices.filePicker.pickArchive().then(
+      pickedFile => pickedFile && restoreSource(pickedFile),
+      error => notices.showError(error, 'Could not open the file'),
+    );
   }
 
   return { restoreSource, restorePickedFile };

@@ -19,6 +19,7 @@ import { addTake, getTopicData } from '../../../test/support/seedLibrary';
 import { launchVariedLibrary } from '../../../test/support/seedVariedLibrary';
 import { findItem } from '../../storage/queries';
 import { deleteTopics } from '../deletion';
+import { createSingleProgram } from '../playback/programs';
 import { getCapturesDirectory } from '../recording/captureFile';
 import { updateSettings } from '../settings';
 import { listBackups } from './keptBackups';
@@ -202,6 +203,29 @@ describe('sharing the audio files', () => {
     const { backup } = await launchServices();
     await expect(backup.shareAudioFiles()).rejects.toThrow('no audio files');
   });
+});
+
+test('a restore stops playback and keeps the screen awake until it ends', async () => {
+  const { services, take } = await launchVariedLibrary();
+  const { playback, devices } = services;
+  const source = pickArchive(services, await exportArchive(services));
+  playback.play(
+    createSingleProgram(take.topicId, 'recordings', { audio: take }),
+  );
+  await devices.timer.advanceTime(100);
+  expect(playback.state.getState().isPlaying).toBe(true);
+  let stateDuringRestore;
+
+  await services.backup.restoreBackup(source, async () => {
+    stateDuringRestore = {
+      isPlaying: playback.state.getState().isPlaying,
+      isAwake: devices.keepAwake.isEnabled,
+    };
+    return 'replace';
+  });
+
+  expect(stateDuringRestore).toEqual({ isPlaying: false, isAwake: true });
+  expect(devices.keepAwake.isEnabled).toBe(false);
 });
 
 describe('cancelling', () => {

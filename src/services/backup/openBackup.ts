@@ -1,7 +1,7 @@
 import { AUDIO_DIRECTORY_NAME } from '../../storage/paths';
 import { collectReferences } from '../../storage/references';
 import type { DeviceServices } from '../../types/devices';
-import type { ExtractOptions } from '../../types/fileDevices';
+import type { ExtractOptions, FileSystem } from '../../types/fileDevices';
 import { isDiskFullError, UserError } from '../errors';
 import { readArchiveIndex, type ArchiveIndex } from './archiveIndex';
 import { assembleLibrary, type AssembledLibrary } from './assembleLibrary';
@@ -32,6 +32,27 @@ async function extractEntries(
     });
 }
 
+/** Android extracts a backslash as a separator, but iOS keeps it in the file name. Moves such files to their directory. */
+async function resolveBackslashes(
+  fileSystem: FileSystem,
+  { files, rootSuffix }: ArchiveIndex,
+  outputDirectory: string,
+  filePaths: Iterable<string>,
+): Promise<void> {
+  for (const filePath of filePaths) {
+    const entryPath = files.get(filePath)?.path;
+    const literalPath = `${outputDirectory}/${entryPath}`;
+    if (
+      entryPath?.includes('\\') &&
+      (await fileSystem.getFileSize(literalPath)) !== null
+    ) {
+      const path = `${outputDirectory}${rootSuffix}/${filePath}`;
+      await fileSystem.makeDirectory(path.slice(0, path.lastIndexOf('/')));
+      await fileSystem.movePath(literalPath, path);
+    }
+  }
+}
+
 /** The extracted files, and the records once more in the store. */
 export function getRestoreBytes({ totalBytes, files }: ArchiveIndex): number {
   return totalBytes + (files.get(DATA_FILE_NAME)?.sizeBytes ?? 0);
@@ -58,9 +79,10 @@ export async function openBackup(
     await extractEntries(devices, archivePath, directory, {
       entryPaths: [entry.path],
     });
+    await resolveBackslashes(fileSystem, index, directory, [name]);
     const path = `${directory}${index.rootSuffix}/${name}`;
     const text = await fileSystem.readText(path).catch(() => {
-      throw new UserError(describeDamage(`${name} is not UTF-8 text`));
+      throw new UserError(describeDamage(`${name} could not be read as text`));
     });
     await fileSystem.removePath(directory);
     return text;
@@ -96,6 +118,7 @@ export async function extractAudio(
   await extractEntries(devices, archivePath, extractedDirectory, {
     onProgress: task.reportFraction,
   });
+  await resolveBackslashes(fileSystem, index, extractedDirectory, filePaths);
   const rootDirectory = extractedDirectory + index.rootSuffix;
   const fileSizes = await listAudioFileSizes(fileSystem, rootDirectory);
   for (const filePath of filePaths) {

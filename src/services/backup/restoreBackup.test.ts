@@ -309,6 +309,23 @@ describe('an archive that was unzipped and zipped again', () => {
     },
   );
 
+  test('on Windows restores on iOS, which extracts a backslash as part of the file name', async () => {
+    const { services, archive } = await setUpArchive();
+    const files = REZIPPERS['on Windows'](unzipSync(archive));
+    const target = await launchServices();
+    const { zip, fileSystem } = target.devices;
+    zip.extractArchive = async (_, directory, options) => {
+      await fileSystem.makeDirectory(directory);
+      for (const path of options?.entryPaths ?? Object.keys(files)) {
+        await fileSystem.writeBytes(`${directory}/${path}`, files[path]);
+      }
+    };
+
+    await restoreArchive(target, zipSync(files, { level: 0 }), 'replace');
+
+    expect(await readContents(target)).toEqual(await readContents(services));
+  });
+
   test('restores the same after its JSON was saved with a byte-order mark and CRLF', async () => {
     const { services, archive } = await setUpArchive();
     const edited = editArchive(archive, files => {
