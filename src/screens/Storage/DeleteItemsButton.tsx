@@ -5,7 +5,7 @@ import { summarizeDeletion } from '../../services/storageUsage';
 import { formatCount } from '../../text/labels';
 import type { TopicData } from '../../types/library';
 import { DeleteButton } from './DeleteButton';
-import { formatCounts } from './storageEntries';
+import { describeContents, formatCounts } from './storageEntries';
 
 interface DeleteItemsButtonProps {
   topicData: TopicData;
@@ -32,17 +32,25 @@ export function DeleteItemsButton({
   const itemCount = Object.values(countsByNoun).reduce(
     (sum, count) => sum + count,
   );
+  const { starredCount, clipCount } = summary;
   const topicId = topicData.topic.id;
 
   return (
     <DeleteButton
       countLabel={isMixed ? formatCount(itemCount, 'item') : labels[0]}
       freedBytes={summary.freedBytes}
-      includedCounts={{
-        ...(isMixed && countsByNoun),
-        'Focus clip': summary.clipCount,
-        'starred item': summary.starredCount,
-      }}
+      notes={[
+        isMixed ? describeContents(countsByNoun) : null,
+        starredCount > 0
+          ? `You starred ${formatCount(
+              starredCount,
+              'item',
+            )} in this selection.`
+          : null,
+        clipCount > 0
+          ? `Your Focus segments will lose ${formatCount(clipCount, 'clip')}.`
+          : null,
+      ]}
       onDelete={() =>
         deleteRecords(
           services,

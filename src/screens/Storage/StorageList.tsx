@@ -10,6 +10,9 @@ import type { StorageSection } from './storageEntries';
 import { StorageRow } from './StorageRow';
 import type { Selection } from './useSelection';
 
+/** Fills a tall screen in the first frame. Each section's header and footer count as cells too. */
+const INITIAL_CELL_COUNT = 20;
+
 interface StorageListProps {
   sections: StorageSection[];
   selection: Selection;
@@ -56,6 +59,7 @@ export function StorageList({
     <SectionList
       sections={sections}
       extraData={selectedIds}
+      initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}

@@ -13,7 +13,11 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { DeleteButton } from './DeleteButton';
-import { countContents, listTopicSections } from './storageEntries';
+import {
+  countContents,
+  describeContents,
+  listTopicSections,
+} from './storageEntries';
 import { StorageList } from './StorageList';
 import { UsagePanel } from './UsagePanel';
 import { useDiskUsage } from './useDiskUsage';
@@ -75,7 +79,7 @@ export function StorageScreen({
         <DeleteButton
           countLabel={formatCount(selectedTopics.length, 'topic')}
           freedBytes={getTotalUsage(selectedTopics).totalBytes}
-          includedCounts={countContents(selectedTopics)}
+          notes={[describeContents(countContents(selectedTopics))]}
           onDelete={deleteSelection}
         />
       )}

@@ -1,6 +1,6 @@
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palettes } from '../../design/colors';
 import { radii, spacing } from '../../design/tokens';
 import { sumBytes, type Usage } from '../../services/storageUsage';
@@ -8,6 +8,8 @@ import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
 
 const colors = palettes.panel;
+/** The window width, at the default text size, from which the legend fits in two columns. */
+const MIN_TWO_COLUMN_WIDTH = 370;
 
 interface UsagePanelProps {
   usage: Usage;
@@ -21,6 +23,8 @@ export function UsagePanel({
   backupBytes,
   freeBytes,
 }: UsagePanelProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const parts = [
     {
       label: 'Recordings',
@@ -71,13 +75,13 @@ export function UsagePanel({
             key={label}
             accessible
             aria-label={`${label}, ${prettyBytes(sizeBytes)}`}
-            style={styles.legendItem}
+            style={[styles.legendItem, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <AppText variant="caption" style={styles.legendLabel}>
+            <AppText variant="small" style={styles.legendLabel}>
               {label}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="small" color="secondaryText">
               {prettyBytes(sizeBytes)}
             </AppText>
           </View>
@@ -102,15 +106,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
     rowGap: 6,
   },
   legendItem: {
-    minWidth: '47%',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
   },
+  halfWidth: { width: '47%' },
   dot: { width: 7, height: 7, borderRadius: radii.round },
   legendLabel: { flexGrow: 1 },
 });

@@ -11,6 +11,9 @@ import { formatCount, formatDuration } from '../../text/labels';
 import type { AudioItem, TopicData } from '../../types/library';
 import type { FocusSegment } from '../../types/records';
 
+/** More would not fit one line. */
+const MAX_SUBTITLE_COUNTS = 2;
+
 export interface StorageEntry {
   id: string;
   title: string;
@@ -33,6 +36,17 @@ export function formatCounts(countsByNoun: Record<string, number>): string[] {
     .map(([noun, count]) => formatCount(count, noun));
 }
 
+/** Returns "That includes 3 takes and 1 exemplar.", or null when all counts are 0. */
+export function describeContents(
+  countsByNoun: Record<string, number>,
+): string | null {
+  const labels = formatCounts(countsByNoun);
+  const list = [labels.slice(0, -1).join(', '), labels.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+  return list ? `That includes ${list}.` : null;
+}
+
 export function countContents(topics: TopicData[]): Record<string, number> {
   const sumCounts = (getCount: (topicData: TopicData) => number): number =>
     topics.reduce((sum, topicData) => sum + getCount(topicData), 0);
@@ -50,7 +64,9 @@ const createTopicEntry = memoizeByReference(
     sizeBytes: getTopicUsage(topicData).totalBytes,
     isStarred: topicData.topic.favorite,
     getSubtitle: () =>
-      formatCounts(countContents([topicData])).join(' · ') || 'No audio yet',
+      formatCounts(countContents([topicData]))
+        .slice(0, MAX_SUBTITLE_COUNTS)
+        .join(' · ') || 'No audio yet',
   }),
 );
 
