@@ -34,17 +34,32 @@ export function restartApp(devices: FakeDevices) {
   return renderApp(restartDevices(devices));
 }
 
+/** Does not wait for the handler's promise, which may last until a sheet closes or a take ends. */
+function fireControlEvent(...eventArguments: Parameters<typeof fireEvent>) {
+  return act(async () => {
+    fireEvent(...eventArguments);
+  });
+}
+
 /** Presses the one reachable control named `name`, waiting for it to appear. */
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await fireControlEvent(control, 'press');
 }
 
 export async function longPress(name: string | RegExp) {
   const control = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(control, 'longPress'));
+  await fireControlEvent(control, 'longPress');
 }
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Performs a screen reader's custom action on the control named `name`. */
+export async function performAction(name: string | RegExp, actionName: string) {
+  const control = await screen.findByRole('button', { name });
+  await fireControlEvent(control, 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
