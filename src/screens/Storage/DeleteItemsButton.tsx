@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { deleteRecords } from '../../services/deletion';
 import { summarizeDeletion } from '../../services/storageUsage';
-import { formatCount } from '../../text/labels';
+import { formatCount, formatCounts } from '../../text/labels';
 import type { TopicData } from '../../types/library';
 import { DeleteButton } from './DeleteButton';
-import { describeContents, formatCounts } from './storageEntries';
+import { describeContents } from './storageEntries';
 
 interface DeleteItemsButtonProps {
   topicData: TopicData;

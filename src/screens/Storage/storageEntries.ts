@@ -7,7 +7,12 @@ import {
   listTakes,
 } from '../../storage/queries';
 import { formatShortDate } from '../../text/dates';
-import { formatCount, formatDuration } from '../../text/labels';
+import {
+  formatCount,
+  formatDuration,
+  formatCountList,
+  formatCounts,
+} from '../../text/labels';
 import type { AudioItem, TopicData } from '../../types/library';
 import type { FocusSegment } from '../../types/records';
 
@@ -29,21 +34,11 @@ export interface StorageSection {
   data: StorageEntry[];
 }
 
-/** Returns labels such as "3 takes", without the nouns whose count is 0. */
-export function formatCounts(countsByNoun: Record<string, number>): string[] {
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
-}
-
 /** Returns "That includes 3 takes and 1 exemplar.", or null when all counts are 0. */
 export function describeContents(
   countsByNoun: Record<string, number>,
 ): string | null {
-  const labels = formatCounts(countsByNoun);
-  const list = [labels.slice(0, -1).join(', '), labels.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+  const list = formatCountList(countsByNoun);
   return list ? `That includes ${list}.` : null;
 }
 

@@ -14,7 +14,7 @@ const COLLAPSED_LINE_COUNT = 3;
 /** A longer text is set smaller, so that three lines hold more of it. */
 const MAX_TITLE_SIZED_LENGTH = 48;
 /** The header, the recording panel and the tab bar, which stay visible around expanded text. */
-const RESERVED_HEIGHT = 270;
+const RESERVED_HEIGHT = 256;
 
 /** The text to say: collapsed to three lines, and in full after a tap or during capture. */
 export function PracticeText({

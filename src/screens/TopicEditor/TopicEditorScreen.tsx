@@ -5,6 +5,7 @@ import { TagPicker } from '../../components/TagPicker';
 import { useBusyAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { findOrCreateTag } from '../../services/tags';
 import { createTopic, editTopic } from '../../services/topics';
 import { findTopicData } from '../../storage/queries';
 import {
@@ -23,9 +24,9 @@ import { ScrollPage } from '../../ui/ScrollPage';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { TextField } from '../../ui/TextField';
 import { useDialogs } from '../../ui/useDialogs';
-import { useIpaEditor } from './useIpaEditor';
 import { IpaField } from './IpaField';
 import { StickyIpaKeys } from './IpaKeys';
+import { useIpaEditor } from './useIpaEditor';
 import { useRegenerationOffer } from './useRegenerationOffer';
 
 type TextFieldName = 'title' | 'text' | 'ipa';
@@ -58,6 +59,7 @@ export function TopicEditorScreen({
     ),
   );
   const [input, setInput] = useState(initialInput);
+  const [draftTagName, setDraftTagName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [savedTopicId, setSavedTopicId] = useState<string | null>(null);
   const ipaEditor = useIpaEditor(input.ipa, ipa => changeInput({ ipa }));
@@ -98,11 +100,16 @@ export function TopicEditorScreen({
   }
 
   async function saveTopic(): Promise<void> {
+    const tagIds = new Set(input.tagIds);
+    if (draftTagName.trim()) {
+      tagIds.add(await findOrCreateTag(services, draftTagName));
+    }
+    const finalInput = { ...input, tagIds: [...tagIds] };
     if (topicId) {
-      await editTopic(services, topicId, input);
+      await editTopic(services, topicId, finalInput);
       offerRegeneration(topicId, initialInput.text);
     }
-    setSavedTopicId(topicId ?? (await createTopic(services, input)));
+    setSavedTopicId(topicId ?? (await createTopic(services, finalInput)));
   }
 
   function submitForm(): void {
@@ -164,6 +171,7 @@ export function TopicEditorScreen({
         <TagPicker
           selectedIds={input.tagIds}
           onChange={tagIds => changeInput({ tagIds })}
+          onDraftChange={setDraftTagName}
         />
       </ScrollPage>
       <StickyIpaKeys editor={ipaEditor} />

@@ -3,6 +3,9 @@ import { findChromium } from './findChromium';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** The large scenario writes 20,000 files before it opens. */
+const SEED_TIMEOUT_MS = 100000;
+
 const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
@@ -60,7 +63,7 @@ function loadPreview(page: Page, url: URL): Promise<void> {
     page.once('pageerror', reject);
     page
       .goto(url.href)
-      .then(() => app.waitFor({ state: 'attached' }))
+      .then(() => app.waitFor({ state: 'attached', timeout: SEED_TIMEOUT_MS }))
       .then(resolve, reject);
   });
 }

@@ -6,7 +6,7 @@ export const COLUMN_GAP = 3;
 
 /** Keeps the thick stroke inside its column. */
 const PLOT_INSET = 9;
-const MIN_COLUMN_WIDTH = 40;
+const MIN_COLUMN_WIDTH = 44;
 const LABEL_CHARACTER_WIDTH = 7.5;
 const LABEL_PADDING = 14;
 const WIDTH_PER_MS = 0.14;

@@ -160,14 +160,15 @@ export function PlayerBar(props: PlayerBarProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     boxShadow: shadows.floating,
   },
   controls: { flexDirection: 'row', alignItems: 'center' },
   capsule: {
-    width: 52,
+    width: '15%',
+    minWidth: MIN_TOUCH_SIZE,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
@@ -176,7 +177,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   activeCapsule: { backgroundColor: colors.primary },
   seekButton: {
-    flex: 1,
+    flexGrow: 1,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../../design/theme';
-import { spacing } from '../../../design/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../../design/tokens';
 import type { TabName, TopicData } from '../../../types/library';
 import { AppText } from '../../../ui/AppText';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
@@ -60,11 +60,15 @@ export function TabBar({ topicData, onSelectTab }: TabBarProps): ReactElement {
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(spacing.sm, bottom - 8) }]}
     >
-      {renderTab('recordings')}
-      {renderTab('exemplars')}
+      <View style={styles.half}>
+        {renderTab('recordings')}
+        {renderTab('exemplars')}
+      </View>
       <RecordButton topicData={topicData} />
-      {renderTab('comparison')}
-      {renderTab('focus')}
+      <View style={styles.half}>
+        {renderTab('comparison')}
+        {renderTab('focus')}
+      </View>
     </View>
   );
 }
@@ -78,8 +82,10 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  half: { flex: 1, flexDirection: 'row', paddingHorizontal: 2 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

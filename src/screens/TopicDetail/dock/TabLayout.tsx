@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   dock: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingTop: 6,
     paddingBottom: 10,
   },
 });

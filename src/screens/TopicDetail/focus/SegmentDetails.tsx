@@ -59,6 +59,14 @@ export function SegmentDetails({
 
   return (
     <View style={styles.details}>
+      {chosenClip && chosenExemplar && attempts.length > 0 && (
+        <ClipComparison
+          segment={segment}
+          clip={chosenClip}
+          exemplar={chosenExemplar}
+          attempt={attempts[0]}
+        />
+      )}
       <RowGroup variant="plain">
         {exemplars.map(exemplar => (
           <ClipRow
@@ -91,32 +99,28 @@ export function SegmentDetails({
           style={styles.showEarlier}
         />
       )}
-      {chosenClip && chosenExemplar && attempts.length > 0 && (
-        <ClipComparison
-          segment={segment}
-          clip={chosenClip}
-          exemplar={chosenExemplar}
-          attempt={attempts[0]}
-        />
-      )}
       {exemplars.length === 0 && <QuickExemplarButton topic={topic} />}
-      <Button
-        label="Record an attempt"
-        icon={Mic}
-        iconColor="record"
-        variant="secondary"
-        disabled={isRecorderBusy}
-        onPress={recordTake}
-      />
-      {chosenClip && (
+      <View style={styles.actions}>
         <Button
-          label="Hands-free"
-          icon={Headphones}
+          style={styles.action}
+          label="Record an attempt"
+          icon={Mic}
+          iconColor="record"
           variant="secondary"
           disabled={isRecorderBusy}
-          onPress={() => startHandsFree(chosenClip)}
+          onPress={recordTake}
         />
-      )}
+        {chosenClip && (
+          <Button
+            style={styles.action}
+            label="Hands-free"
+            icon={Headphones}
+            variant="secondary"
+            disabled={isRecorderBusy}
+            onPress={() => startHandsFree(chosenClip)}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -124,9 +128,11 @@ export function SegmentDetails({
 const styles = StyleSheet.create({
   details: {
     gap: spacing.sm,
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: 10 },
   showEarlier: { alignSelf: 'center' },
 });

@@ -1,13 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { shadows } from '../../../design/colors';
 import { COMPACT_FONT_SCALE, spacing } from '../../../design/tokens';
 import { getSelectedText, type WordSelection } from '../../../services/focus';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
+import { Panel } from '../../../ui/Panel';
 import { useSelectionStore } from '../topicSelection';
 import { useWordActions } from './useWordActions';
 
@@ -20,7 +19,7 @@ export function SelectionBar({
   const selectionStore = useSelectionStore();
   const { openWordMenu } = useWordActions();
   return (
-    <Card style={styles.bar}>
+    <Panel style={styles.bar}>
       <IconButton
         label="Clear selection"
         icon={X}
@@ -40,7 +39,7 @@ export function SelectionBar({
         size="small"
         onPress={() => openWordMenu(selection)}
       />
-    </Card>
+    </Panel>
   );
 }
 
@@ -51,7 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.xs,
     paddingRight: spacing.sm,
-    boxShadow: shadows.control,
   },
   words: { flex: 1 },
 });
