@@ -49,7 +49,13 @@ body,
 .phone-screen #root {
   display: flex;
   flex-direction: column;
-  overflow: hidden;
+  /* Not hidden, which focusing an element outside the screen could still scroll. */
+  overflow: clip;
+}
+
+/* As in React Native, where nothing shrinks by default. */
+.phone-screen svg {
+  flex-shrink: 0;
 }
 
 .phone-screen * {
@@ -64,6 +70,11 @@ body,
 /* A touch on a drag handle must not scroll its list. */
 [aria-label^='Reorder'] {
   touch-action: none;
+}
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
 }
 
 input:focus,

@@ -13,7 +13,7 @@ export function PlaceholderWebView({
 
   return (
     <div className="notice">
-      <h2>Web page placeholder</h2>
+      <h2>Video search</h2>
       <p>The preview stays offline. On a phone, this page opens here:</p>
       <p>{url}</p>
     </div>

@@ -56,12 +56,12 @@ export async function openFileSystem(store: UseStore): Promise<FakeFileSystem> {
   await loadFiles(fileSystem, store);
   const memory = { ...fileSystem };
 
-  /** Waits for `change`, then stores what is at `paths` in one transaction. */
-  async function persistChange(
-    change: Promise<void>,
-    ...paths: string[]
-  ): Promise<void> {
-    await change;
+  let batch: { paths: Set<string>; commit: Promise<void> } | null = null;
+
+  async function persistBatch(paths: Set<string>): Promise<void> {
+    // Lets the changes of the current task join the batch.
+    await new Promise(resolve => setTimeout(resolve, 0));
+    batch = null;
     await store('readwrite', objectStore => {
       for (const path of paths) {
         const names = splitPath(path);
@@ -74,6 +74,18 @@ export async function openFileSystem(store: UseStore): Promise<FakeFileSystem> {
       }
       return promisifyRequest(objectStore.transaction);
     });
+  }
+
+  /** Waits for `change`, then stores what is at `paths`. Concurrent changes share one transaction. */
+  async function persistChange(
+    change: Promise<void>,
+    ...paths: string[]
+  ): Promise<void> {
+    await change;
+    const batchPaths = batch?.paths ?? new Set<string>();
+    paths.forEach(path => batchPaths.add(path));
+    batch ??= { paths: batchPaths, commit: persistBatch(batchPaths) };
+    await batch.commit;
   }
 
   const overrides: Partial<FakeFileSystem> = {

@@ -16,13 +16,16 @@ export function convertPowerToDb(power: number): number {
 }
 
 /** Returns the RMS level of each frame in dBFS. The last frame may be partial. */
-export function measureFrameLevels(samples: Float32Array): Float32Array {
+export function measureFrameLevels(
+  samples: Float32Array,
+  frameSampleCount = FRAME_SAMPLE_COUNT,
+): Float32Array {
   const levelsDb = new Float32Array(
-    Math.ceil(samples.length / FRAME_SAMPLE_COUNT),
+    Math.ceil(samples.length / frameSampleCount),
   );
   for (let frame = 0; frame < levelsDb.length; frame++) {
-    const start = frame * FRAME_SAMPLE_COUNT;
-    const end = Math.min(start + FRAME_SAMPLE_COUNT, samples.length);
+    const start = frame * frameSampleCount;
+    const end = Math.min(start + frameSampleCount, samples.length);
     let energy = 0;
     for (let index = start; index < end; index++) {
       const sample = samples[index];

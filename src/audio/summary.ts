@@ -1,6 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE } from '../types/audio';
 import { createFilter } from './filters';
-import { createLevelMeter, LEVEL_FRAME_MS, measureFrameLevels } from './levels';
+import { LEVEL_FRAME_MS, measureFrameLevels } from './levels';
 import { encodePeaks, PEAK_COUNT } from './peaks';
 import { estimateLevelProfile, findSpeechFrames } from './speechActivity';
 
@@ -12,6 +12,8 @@ const METER_FLOOR_DB = -58;
 const METER_CEILING_DB = -12;
 /** Keeps the thump of the tap on the record button from counting as the first word. */
 const ONSET_HIGH_PASS_HZ = 200;
+/** Aliasing keeps the energy of a frame, so its level needs only every fourth sample. */
+const ONSET_DECIMATION = 4;
 
 function findLoudestDb(levelsDb: ArrayLike<number>): number {
   return Array.from(levelsDb).reduce(
@@ -64,9 +66,18 @@ export function summarizeWindows(windows: Float32Array[]): {
 
 /** Returns the start of the first word, without padding, or 0 when nothing stands out from the background. */
 export function findSpeechStartMs(samples: Float32Array): number {
-  const levelsDb = createLevelMeter([
-    createFilter('highPass', ONSET_HIGH_PASS_HZ, ANALYSIS_SAMPLE_RATE),
-  ]).pushSamples(samples);
+  const sampleRate = ANALYSIS_SAMPLE_RATE / ONSET_DECIMATION;
+  const decimated = new Float32Array(
+    Math.floor(samples.length / ONSET_DECIMATION),
+  );
+  for (let index = 0; index < decimated.length; index++) {
+    decimated[index] = samples[index * ONSET_DECIMATION];
+  }
+  createFilter('highPass', ONSET_HIGH_PASS_HZ, sampleRate)(decimated);
+  const levelsDb = measureFrameLevels(
+    decimated,
+    (sampleRate * LEVEL_FRAME_MS) / 1000,
+  );
   const profile = estimateLevelProfile(levelsDb);
   const frames = profile && findSpeechFrames(levelsDb, profile, LEVEL_FRAME_MS);
   return (frames?.start ?? 0) * LEVEL_FRAME_MS;

@@ -28,7 +28,8 @@ export function LevelMeter({ color, height }: LevelMeterProps): ReactElement {
     let history = new Array<number>(countBars(width)).fill(0);
     levels.set(history);
     return recording.state.subscribe(({ meterLevel }) => {
-      history = [...history.slice(1), meterLevel];
+      // Squaring spreads out the levels of speech, which crowd the top of a decibel scale.
+      history = [...history.slice(1), meterLevel ** 2];
       levels.set(history);
     });
   }, [recording, levels, width]);

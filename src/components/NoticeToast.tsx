@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { shadows } from '../design/colors';
+import { useColors } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import { isCapturing } from '../hooks/useRecording';
 import { useServices } from '../hooks/useServices';
@@ -15,12 +16,13 @@ import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 
 const DISPLAY_DURATIONS_MS = { info: 3500, error: 6000 };
-/** Keeps the header's buttons reachable. */
-const HEADER_CLEARANCE = 56;
+/** Clears the tab bar, the player bar and the floating button, and leaves the practice text readable. */
+const DOCK_CLEARANCE = 190;
 
 function NoticeView({ kind, message, action }: Notice): ReactElement {
+  const backgroundColor = useColors().capsule;
   return (
-    <Panel style={styles.toast}>
+    <Panel style={[styles.toast, { backgroundColor }]}>
       {kind === 'error' && <Icon glyph={CircleAlert} color="destructiveText" />}
       <AppText variant="caption" style={styles.message}>
         {message}
@@ -46,7 +48,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows the services' notices, including one that was raised before it mounted. */
 export function NoticeToast(): ReactElement {
   const { notices, recording } = useServices();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const notice = useStore(notices.state, state => state.notice);
 
   useEffect(() => {
@@ -64,7 +66,13 @@ export function NoticeToast(): ReactElement {
     }
   }, [notice, recording]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + DOCK_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,11 +13,14 @@ import { TextField } from '../ui/TextField';
 interface TagPickerProps {
   selectedIds: string[];
   onChange(tagIds: string[]): void;
+  /** Reports the name that is typed but not added yet, for a form to include when it saves. */
+  onDraftChange?(name: string): void;
 }
 
 export function TagPicker({
   selectedIds,
   onChange,
+  onDraftChange,
 }: TagPickerProps): ReactElement {
   const services = useServices();
   const tags = useLibrary(library => library.tags);
@@ -28,6 +31,7 @@ export function TagPicker({
   function changeName(name: string | null): void {
     setNewName(name);
     setErrorMessage(null);
+    onDraftChange?.(name ?? '');
   }
 
   function toggleTag(tagId: string): void {

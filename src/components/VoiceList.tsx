@@ -45,8 +45,7 @@ export function VoiceList({
       {voices.value.map(({ id, name, locale }) => (
         <ListRow
           key={id}
-          title={name}
-          value={getRegionName(locale)}
+          title={`${name} · ${getRegionName(locale)}`}
           isChecked={id === selectedId}
           onPress={() => onSelect(id)}
           leading={

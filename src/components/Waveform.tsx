@@ -2,6 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { decodePeaks } from '../audio/peaks';
+import { useExcerptPeaks } from '../hooks/useExcerptPeaks';
 import { usePlaybackProgress } from '../hooks/usePlayback';
 import {
   getPlayheadMs,
@@ -30,13 +31,9 @@ export function Waveform({
   height,
 }: WaveformProps): ReactElement {
   const { width, onLayout } = useWidth();
-  const { filePath, durationMs } = audio;
+  const { filePath } = audio;
   const { startMs, endMs } = getExcerptRange({ audio, range });
-  const peaks = decodePeaks(audio.peaks);
-  const amplitudes = peaks.slice(
-    Math.floor((startMs / durationMs) * peaks.length),
-    Math.ceil((endMs / durationMs) * peaks.length),
-  );
+  const amplitudes = decodePeaks(useExcerptPeaks({ audio, range }));
 
   const progress = usePlaybackProgress(
     tab,

@@ -1,5 +1,5 @@
 import { deleteTopics } from '../services/deletion';
-import { formatCount } from '../text/labels';
+import { formatCountList } from '../text/labels';
 import type { TopicData } from '../types/library';
 import { useDialogs } from '../ui/useDialogs';
 import { useAction } from './useAction';
@@ -11,15 +11,14 @@ export function useDeleteTopic(): (topicData: TopicData) => Promise<void> {
   const runAction = useAction();
   const { askConfirmation } = useDialogs();
   return async ({ topic, recordings, exemplars, segments }) => {
+    const contents = formatCountList({
+      recording: recordings.length,
+      exemplar: exemplars.length,
+      segment: segments.length,
+    });
     const isConfirmed = await askConfirmation({
       title: `Delete “${topic.title}”?`,
-      message: `This also deletes its ${formatCount(
-        recordings.length,
-        'recording',
-      )}, ${formatCount(exemplars.length, 'exemplar')} and ${formatCount(
-        segments.length,
-        'segment',
-      )}.`,
+      message: contents ? `This also deletes its ${contents}.` : undefined,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

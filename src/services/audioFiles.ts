@@ -37,18 +37,34 @@ export function decodeForAnalysis(
   return devices.decoder.decodeRange(path, range, ANALYSIS_SAMPLE_RATE);
 }
 
+/** Returns one window of `range` per waveform bar. */
 async function decodePeakWindows(
   context: ServiceContext,
   path: string,
-  durationMs: number,
+  range: TimeRange,
 ): Promise<Float32Array[]> {
+  const durationMs = range.endMs - range.startMs;
+  if (durationMs <= MAX_FULL_SUMMARY_MS) {
+    return splitIntoPeakWindows(await decodeForAnalysis(context, path, range));
+  }
   const windows: Float32Array[] = [];
   for (let index = 0; index < PEAK_COUNT; index++) {
-    const startMs = Math.floor((index * durationMs) / PEAK_COUNT);
-    const range = { startMs, endMs: startMs + PEAK_WINDOW_MS };
-    windows.push(await decodeForAnalysis(context, path, range));
+    const startMs =
+      range.startMs + Math.floor((index * durationMs) / PEAK_COUNT);
+    const windowRange = { startMs, endMs: startMs + PEAK_WINDOW_MS };
+    windows.push(await decodeForAnalysis(context, path, windowRange));
   }
   return windows;
+}
+
+/** Returns the waveform of a part of a library file, for which the stored one is too coarse. */
+export async function measureRangePeaks(
+  context: ServiceContext,
+  filePath: string,
+  range: TimeRange,
+): Promise<string> {
+  const path = context.store.resolvePath(filePath);
+  return summarizeWindows(await decodePeakWindows(context, path, range)).peaks;
 }
 
 /** Measures the finished file at `sourcePath` and picks its path in the library. Rejects when it is unreadable. */
@@ -70,7 +86,10 @@ export async function stageAudioFile(
   const windows =
     durationMs <= MAX_FULL_SUMMARY_MS
       ? splitIntoPeakWindows(headSamples)
-      : await decodePeakWindows(context, sourcePath, durationMs);
+      : await decodePeakWindows(context, sourcePath, {
+          startMs: 0,
+          endMs: durationMs,
+        });
   const filePath = createAudioFilePath(format);
   return {
     audio: {

@@ -111,13 +111,16 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
     });
   }
 
-  function removeDropped(previous: Library, next: Library): Promise<void> {
+  function removeDropped(
+    pointer: Pointer,
+    previous: Library,
+    next: Library,
+  ): Promise<void> {
     const { filePaths, transcriptIds } = findDroppedReferences(previous, next);
     if (filePaths.length === 0 && transcriptIds.length === 0) {
       return Promise.resolve();
     }
     return runCleanup(async () => {
-      const pointer = getPointer();
       await removeAudioFiles(fileSystem, pointer, filePaths);
       await removeKeys(
         keyValueStore,
@@ -126,16 +129,16 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
     });
   }
 
-  /** Returns true when record keys became unused, which only removeOrphans deletes. */
+  /** Returns the cleanup, which runs outside the queue so that a large deletion holds up no other commit. */
   async function applyUpdate(
     update: (library: Library) => Library,
     attachments: Attachments,
-  ): Promise<boolean> {
+  ): Promise<(() => Promise<void>) | null> {
     const pointer = getPointer();
     const previous = getLibrary();
     const next = update(previous);
     if (next === previous) {
-      return false;
+      return null;
     }
     try {
       await writeAttachments(devices, pointer, attachments);
@@ -147,10 +150,14 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
       removeOrphans();
       throw error;
     }
-    await removeDropped(previous, next);
-    return (
-      currentPointer !== pointer || next.topics.length < previous.topics.length
-    );
+    const hasUnusedRecordKeys =
+      currentPointer !== pointer || next.topics.length < previous.topics.length;
+    return async () => {
+      await removeDropped(pointer, previous, next);
+      if (hasUnusedRecordKeys) {
+        await removeOrphans();
+      }
+    };
   }
 
   return {
@@ -177,9 +184,8 @@ export function createLibraryStore(devices: StorageDevices): LibraryStore {
       }),
 
     async commit(update, attachments = {}) {
-      if (await enqueue(() => applyUpdate(update, attachments))) {
-        await removeOrphans();
-      }
+      const cleanUp = await enqueue(() => applyUpdate(update, attachments));
+      await cleanUp?.();
     },
 
     async replaceLibrary(contents) {

@@ -30,3 +30,21 @@ export function formatIpa(ipa: string): string {
 export function getFirstLine(text: string): string {
   return text.split(/\r?\n|\r/, 1)[0];
 }
+
+/** Returns labels such as "3 takes", without the nouns whose count is 0. */
+export function formatCounts(countsByNoun: Record<string, number>): string[] {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+}
+
+/** Returns "1 topic, 3 takes and 2 tags", or null when every count is 0. */
+export function formatCountList(
+  countsByNoun: Record<string, number>,
+): string | null {
+  const labels = formatCounts(countsByNoun);
+  const lastLabel = labels.pop() ?? null;
+  return labels.length > 0
+    ? `${labels.join(', ')} and ${lastLabel}`
+    : lastLabel;
+}

@@ -4,6 +4,7 @@ const REGION_NAMES: Record<string, string> = {
   GB: 'UK',
   IE: 'Ireland',
   IN: 'India',
+  JM: 'Jamaica',
   NG: 'Nigeria',
   NZ: 'New Zealand',
   US: 'US',

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../design/theme';
 import { radii, spacing } from '../design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
+
+/** On a shorter screen the icon would push the action out of view. */
+const MIN_HEIGHT_FOR_ICON = 640;
 
 interface EmptyStateProps {
   icon?: IconGlyph;
@@ -23,11 +26,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.picture}>
         {illustration}
-        {icon && (
+        {icon && hasRoom && (
           <View style={styles.disc}>
             <Icon glyph={icon} size={28} color="secondaryText" />
           </View>

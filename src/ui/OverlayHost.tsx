@@ -1,5 +1,6 @@
 import {
   Fragment,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -78,6 +79,15 @@ export function OverlayHost({
       },
     };
   }, []);
+
+  // An overlay that closes in the batch that opened it never animates, so the modal reports nothing.
+  const wasVisible = useRef(false);
+  useEffect(() => {
+    if (overlay && !overlay.isVisible && !wasVisible.current) {
+      handleHidden();
+    }
+    wasVisible.current = overlay !== null;
+  }, [overlay, handleHidden]);
 
   function dismissOverlay(): void {
     if (overlay?.isDismissible) {
