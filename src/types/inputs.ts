@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 2000;
-export const MAX_TAG_NAME_LENGTH = 30;
+const MAX_TAG_NAME_LENGTH = 30;
 
 /** Counts code points, so an emoji outside the basic plane counts once. */
 export function countCharacters(text: string): number {

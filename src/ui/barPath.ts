@@ -1,6 +1,6 @@
 export const BAR_WIDTH = 3;
 /** The distance between the centers of two bars. */
-export const BAR_PITCH = 5.5;
+const BAR_PITCH = 5.5;
 
 export function countBars(width: number): number {
   return Math.floor((width - BAR_WIDTH) / BAR_PITCH) + 1;
