@@ -1,4 +1,5 @@
 import { createServices } from '../src/services/createServices';
+import { createFakeWebView, type FakeWebView } from '../test/fakes/webView';
 import { seedLargeLibrary } from '../test/fixtures/largeLibrary';
 import type { BrowserDevices } from './devices/createBrowserDevices';
 import { seedSampleLibrary } from './sample/seedSampleLibrary';
@@ -25,6 +26,12 @@ function configureBeforeSeeding(configure: ConfigureDevices): Scenario {
       configure(devices);
       return seedSampleLibrary(devices);
     },
+  };
+}
+
+function replaceWebView(outcome: FakeWebView['outcome']): ConfigureDevices {
+  return devices => {
+    devices.WebView = Object.assign(createFakeWebView(), { outcome });
   };
 }
 
@@ -67,6 +74,13 @@ export const SCENARIOS: Record<string, Scenario> = {
   offline: configureAfterSeeding(({ network, dictionary }) => {
     network.isConnected = async () => false;
     dictionary.canDefineOffline = async () => false;
+  }),
+  'video-loading': configureAfterSeeding(replaceWebView('pending')),
+  'video-failed': configureAfterSeeding(replaceWebView('failed')),
+  'render-error': configureAfterSeeding(devices => {
+    devices.WebView = () => {
+      throw new Error('WebView throws in this scenario');
+    };
   }),
   'disk-full': configureAfterSeeding(({ fileSystem, keyValueStore }) => {
     fileSystem.capacityBytes = fileSystem.getUsedBytes();

@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import { openPreview } from '../test/browser/support/openPreview';
 import { startPreview } from '../test/browser/support/startPreview';
 import { DATA_TOURS } from './screenshots/dataTours';
+import { FAULT_TOURS } from './screenshots/faultTours';
 import { LIBRARY_TOURS } from './screenshots/libraryTours';
 import { PRACTICE_TOURS } from './screenshots/practiceTours';
 import type { Tour } from './screenshots/tour';
@@ -50,7 +51,12 @@ async function runTour({ name, scenario, visitStates }: Tour): Promise<void> {
 async function captureScreenshots(tourNames: string[]): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   await startPreview();
-  for (const tour of [...LIBRARY_TOURS, ...PRACTICE_TOURS, ...DATA_TOURS]) {
+  for (const tour of [
+    ...LIBRARY_TOURS,
+    ...PRACTICE_TOURS,
+    ...FAULT_TOURS,
+    ...DATA_TOURS,
+  ]) {
     if (tourNames.length === 0 || tourNames.includes(tour.name)) {
       console.log(tour.name);
       await runTour(tour);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TagChips } from '../../components/TagChips';
 import { radii, spacing } from '../../design/tokens';
 import { useAction } from '../../hooks/useAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDeleteTopic } from '../../hooks/useDeleteTopic';
 import { useServices } from '../../hooks/useServices';
 import type { RootNavigation } from '../../navigation/routes';
@@ -41,10 +42,7 @@ export const TopicCard = memo(function TopicCardView({
   const navigation = useNavigation<RootNavigation>();
   const runAction = useAction();
   const deleteTopic = useDeleteTopic();
-  const activity = describeActivity(
-    topicData,
-    services.devices.timer.getTime(),
-  );
+  const activity = describeActivity(topicData, useCurrentTime());
 
   function moveBy(offset: number): void {
     const { topics } = services.store.getLibrary();

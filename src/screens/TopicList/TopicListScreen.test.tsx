@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  advanceTime,
   performAction,
   press,
   renderSeededApp,
 } from '../../../test/support/renderApp';
-import { addTopic } from '../../../test/support/seedLibrary';
+import { addTake, addTopic } from '../../../test/support/seedLibrary';
 
 function renderTopics() {
   return renderSeededApp(async services => {
@@ -52,4 +53,16 @@ test('keeps a topic when its deletion is cancelled', async () => {
   await press('Cancel');
   await screen.findByRole('heading', { name: 'Topics' });
   expect(listTitles()).toEqual(['Weather', 'Coffee']);
+});
+
+test('updates the last practiced time on a return to the app', async () => {
+  const devices = await renderSeededApp(async services =>
+    addTake(services, await addTopic(services)),
+  );
+  await advanceTime(devices, 2 * 60 * 60 * 1000);
+  await act(async () => {
+    devices.lifecycle.setState('background');
+    devices.lifecycle.setState('foreground');
+  });
+  expect(screen.getByText('1 take · 2 hours ago')).toBeVisible();
 });

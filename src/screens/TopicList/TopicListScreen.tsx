@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../design/tokens';
 import { useAction } from '../../hooks/useAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
@@ -35,9 +36,8 @@ export function TopicListScreen({
   const { bottom } = useSafeAreaInsets();
   const topics = useLibrary(library => library.topics);
   const tags = useLibrary(library => library.tags);
-  const todayCount = useLibrary(library =>
-    countTakesToday(library, services.devices.timer.getTime()),
-  );
+  const nowMs = useCurrentTime();
+  const todayCount = useLibrary(library => countTakesToday(library, nowMs));
   const [chosenFilter, setFilter] = useState(NO_FILTER);
   const filter = resolveFilter(chosenFilter, tags);
   const isSortable = filter === NO_FILTER;

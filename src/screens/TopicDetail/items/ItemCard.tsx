@@ -5,6 +5,7 @@ import { decodePeaks } from '../../../audio/peaks';
 import { TagChips } from '../../../components/TagChips';
 import { Waveform } from '../../../components/Waveform';
 import { NARROW_SCREEN_WIDTH, spacing } from '../../../design/tokens';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../hooks/useServices';
 import { getItemName, isExemplar } from '../../../storage/queries';
 import { formatShortDate } from '../../../text/dates';
@@ -48,17 +49,18 @@ export const ItemCard = memo(function ItemCardView({
   isExpanded,
   isSortable,
 }: ItemCardProps): ReactElement {
-  const { playback, devices } = useServices();
+  const { playback } = useServices();
   const selectionStore = useSelectionStore();
   const actions = useItemActions(item);
   const hasRoom = useWindowDimensions().width > NARROW_SCREEN_WIDTH;
+  const nowMs = useCurrentTime();
   const name = getItemName(item);
   const tab = getItemTab(item);
   // The expanded card shows the status in full.
   const statusLabel = isExpanded ? null : STATUS_LABELS[item.transcriptStatus];
   const details = [
     formatDuration(item.durationMs),
-    describeOrigin(item, devices.timer.getTime()),
+    describeOrigin(item, nowMs),
     statusLabel,
   ]
     .filter(Boolean)

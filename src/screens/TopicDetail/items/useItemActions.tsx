@@ -22,6 +22,9 @@ import { useDialogs, type MenuAction } from '../../../ui/useDialogs';
 
 const EXPORT_FORMATS: EncodableFormat[] = ['m4a', 'wav'];
 
+/** Converting a longer take is slow enough that the learner needs to see that it started. */
+const SLOW_CONVERSION_MS = 30 * 1000;
+
 interface ItemActions {
   toggleStar(): void;
   moveBy(offset: number): void;
@@ -60,25 +63,35 @@ export function useItemActions(item: AudioItem): ItemActions {
     }
   }
 
+  function announceSlowWork(message: string): void {
+    if (item.durationMs > SLOW_CONVERSION_MS) {
+      services.notices.showInfo(message);
+    }
+  }
+
   function listRecordingActions(recording: Recording): MenuAction[] {
     return [
       ...EXPORT_FORMATS.map(format => ({
         title: `Export as ${format}`,
         icon: Share,
-        onPress: () =>
+        onPress: () => {
+          announceSlowWork('Preparing the file…');
           runAction(
             exportRecording(services, recording, format),
             'Could not export the take',
-          ),
+          );
+        },
       })),
       {
         title: 'Trim silence',
         icon: Scissors,
-        onPress: () =>
+        onPress: () => {
+          announceSlowWork('Trimming…');
           runAction(
             trimWithUndo(services, recording),
             'Could not trim the take',
-          ),
+          );
+        },
       },
     ];
   }
