@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../App';
 import { allowTouchScrolling } from './allowTouchScrolling';
 import { openScenario } from './openScenario';
@@ -13,5 +14,7 @@ export async function renderApp(
     ...[...document.fonts].map(font => font.load()),
   ]);
   allowTouchScrolling();
+  // react-native-web lacks this method, and the preview has no screen reader focus to move.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   createRoot(container).render(<App devices={devices} />);
 }

@@ -1,9 +1,9 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../design/theme';
-import { NARROW_SCREEN_WIDTH, radii, spacing } from '../design/tokens';
+import { radii, spacing } from '../design/tokens';
 import { usePlayback } from '../hooks/usePlayback';
 import { useServices } from '../hooks/useServices';
 import { getPlayheadMs } from '../services/playback/playbackState';
@@ -13,6 +13,7 @@ import type { TabName } from '../types/library';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { useLayoutRoom } from '../ui/useLayoutRoom';
 import { Waveform } from './Waveform';
 
 interface AudioRowProps extends Excerpt {
@@ -39,7 +40,7 @@ export function AudioRow({
   const styles = useStyles();
   const { playback } = useServices();
   const { startMs, endMs } = getExcerptRange({ audio, range });
-  const hasRoom = useWindowDimensions().width > NARROW_SCREEN_WIDTH;
+  const { isNarrow } = useLayoutRoom();
   const isPlaying = usePlayback(
     tab,
     state => state.isPlaying && getPlayheadMs(state, audio.filePath) !== null,
@@ -63,7 +64,7 @@ export function AudioRow({
         <AppText variant="menu" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
-        {(hasRoom || !trailing) && (
+        {!isNarrow && (
           <View style={styles.waveform}>
             <Waveform
               audio={audio}

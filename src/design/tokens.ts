@@ -20,9 +20,8 @@ export const radii = {
 };
 
 export const MIN_TOUCH_SIZE = 44;
-/** Up to this width, rows drop their decorative waveform. */
-export const NARROW_SCREEN_WIDTH = 350;
 export const MOTION_DURATION_MS = 240;
+export const MAX_FONT_SCALE = 2;
 /** Caps the text size in bars whose controls must share one row. */
 export const COMPACT_FONT_SCALE = 1.2;
 

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../design/colors';
 import { useColors } from '../design/theme';
-import { typography, type TextVariant } from '../design/tokens';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../design/tokens';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -23,7 +24,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

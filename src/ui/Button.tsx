@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../design/colors';
 import { useColors } from '../design/theme';
-import { radii, spacing } from '../design/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+} from '../design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Spinner } from './Spinner';
@@ -23,6 +28,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   iconColor?: ColorName;
   /** Shows a spinner in place of the icon, and ignores presses. */
   isLoading?: boolean;
+  /** Caps the text size, for a button that must share its row. */
+  isCompact?: boolean;
 }
 
 export function Button({
@@ -31,6 +38,7 @@ export function Button({
   icon,
   iconColor,
   isLoading,
+  isCompact,
   onPress,
   style,
   ...props
@@ -57,6 +65,7 @@ export function Button({
       <AppText
         variant={isLarge ? 'row' : 'label'}
         color={foreground}
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         isCentered
         style={styles.label}
       >

@@ -6,6 +6,9 @@ import { MIN_TOUCH_SIZE, spacing } from '../design/tokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A drag that began at once would outlast a quick tap, and leave its row lifted. */
+const DRAG_DELAY_MS = 100;
+
 interface DragHandleProps {
   /** The name of the row. */
   name: string;
@@ -20,7 +23,8 @@ export function DragHandle({ name, onMoveBy }: DragHandleProps): ReactElement {
     <Touchable
       label={`Reorder ${name}`}
       hitSlop={{ right: spacing.md }}
-      onPressIn={startDrag}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={startDrag}
       customActions={[
         { label: 'Move up', onPress: () => onMoveBy(-1) },
         { label: 'Move down', onPress: () => onMoveBy(1) },

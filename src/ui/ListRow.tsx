@@ -6,6 +6,7 @@ import { spacing } from '../design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
+import { useLayoutRoom } from './useLayoutRoom';
 
 export interface ListRowProps {
   title: string;
@@ -36,6 +37,16 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'destructiveText' : 'text';
+  const { isTextLarge } = useLayoutRoom();
+  const valueText = !!value && (
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      style={!isTextLarge && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <Icon glyph={icon} color={color} />}
@@ -48,12 +59,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isTextLarge && valueText}
       </View>
-      {!!value && (
-        <AppText variant="caption" color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isTextLarge && valueText}
       {isChecked && <Icon glyph={Check} />}
       {hasChevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
     </>

@@ -7,10 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useColors } from '../design/theme';
+import { createThemedStyles } from '../design/theme';
 import { MOTION_DURATION_MS } from '../design/tokens';
 import {
   OverlaysContext,
@@ -40,7 +40,7 @@ export function OverlayHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeListeners = useRef<(() => void)[]>([]);
@@ -97,47 +97,62 @@ export function OverlayHost({
 
   return (
     <OverlaysContext value={overlays}>
-      <View aria-hidden={overlay !== null} style={styles.fill}>
-        {children}
-      </View>
-      {overlay && (
-        <Modal
-          coverScreen={false}
-          isVisible={overlay.isVisible}
-          {...ANIMATIONS[isMotionReduced ? 'reduced' : overlay.edge]}
-          animationInTiming={MOTION_DURATION_MS}
-          animationOutTiming={MOTION_DURATION_MS}
-          backdropTransitionInTiming={MOTION_DURATION_MS}
-          backdropTransitionOutTiming={MOTION_DURATION_MS}
-          backdropColor={colors.backdrop}
-          backdropOpacity={0.45}
-          useNativeDriver
-          useNativeDriverForBackdrop
-          onBackdropPress={dismissOverlay}
-          onBackButtonPress={dismissOverlay}
-          onModalHide={overlay.isVisible ? undefined : handleHidden}
-          onAccessibilityEscape={dismissOverlay}
-          pointerEvents={overlay.isVisible ? 'box-none' : 'none'}
-          style={styles[overlay.edge]}
+      {/* Keeps the modal's zIndex from rising above the toast. */}
+      <View collapsable={false} style={styles.fill}>
+        {/* Not collapsable, or each change of aria-hidden would reattach the native screens. */}
+        <View
+          collapsable={false}
+          aria-hidden={overlay !== null}
+          style={styles.fill}
         >
-          {overlay.edge === 'bottom' ? (
-            <SheetFrame
-              key={overlay.key}
-              onDismiss={overlay.isDismissible ? dismissOverlay : undefined}
-            >
-              {overlay.content}
-            </SheetFrame>
-          ) : (
-            <Fragment key={overlay.key}>{overlay.content}</Fragment>
-          )}
-        </Modal>
-      )}
+          {children}
+        </View>
+        {overlay && (
+          <Modal
+            coverScreen={false}
+            isVisible={overlay.isVisible}
+            {...ANIMATIONS[isMotionReduced ? 'reduced' : overlay.edge]}
+            animationInTiming={MOTION_DURATION_MS}
+            animationOutTiming={MOTION_DURATION_MS}
+            backdropTransitionInTiming={MOTION_DURATION_MS}
+            backdropTransitionOutTiming={MOTION_DURATION_MS}
+            customBackdrop={
+              <Pressable
+                accessible={false}
+                aria-hidden
+                onPress={dismissOverlay}
+                style={styles.backdrop}
+              />
+            }
+            backdropOpacity={0.45}
+            useNativeDriver
+            useNativeDriverForBackdrop
+            onBackButtonPress={dismissOverlay}
+            onModalHide={overlay.isVisible ? undefined : handleHidden}
+            onAccessibilityEscape={dismissOverlay}
+            pointerEvents={overlay.isVisible ? 'box-none' : 'none'}
+            style={styles[overlay.edge]}
+          >
+            {overlay.edge === 'bottom' ? (
+              <SheetFrame
+                key={overlay.key}
+                onDismiss={overlay.isDismissible ? dismissOverlay : undefined}
+              >
+                {overlay.content}
+              </SheetFrame>
+            ) : (
+              <Fragment key={overlay.key}>{overlay.content}</Fragment>
+            )}
+          </Modal>
+        )}
+      </View>
     </OverlaysContext>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   fill: { flex: 1 },
   bottom: { margin: 0, justifyContent: 'flex-end' },
   left: { margin: 0, alignItems: 'flex-start' },
-});
+}));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shadows } from '../design/colors';
 import { createThemedStyles } from '../design/theme';
-import { radii, spacing } from '../design/tokens';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../design/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -37,6 +37,7 @@ export function SegmentedControl<Value>({
             <AppText
               variant="label"
               color={isSelected ? 'text' : 'secondaryText'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               isCentered
             >
               {option.label}

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../design/theme';
-import { radii, spacing } from '../design/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../design/tokens';
 import { Touchable } from './Touchable';
 
 const DISMISS_DISTANCE = 64;
@@ -55,7 +55,6 @@ export function SheetFrame({
         <GestureDetector gesture={pan}>
           <Touchable
             label="Close"
-            hitSlop={{ bottom: spacing.lg }}
             onPress={onDismiss}
             style={styles.handleArea}
           >
@@ -77,7 +76,13 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  handleArea: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  handleArea: {
+    height: MIN_TOUCH_SIZE,
+    marginBottom: -spacing.md,
+    paddingTop: spacing.md,
+    alignItems: 'center',
+    zIndex: 1,
+  },
   handle: {
     width: 40,
     height: 4,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../design/tokens';
 import { AppText } from './AppText';
+import { OverlayHeading } from './OverlayHeading';
 
 export interface SheetTitleProps {
   title: string;
@@ -16,9 +17,9 @@ export function SheetTitle({
 }: SheetTitleProps): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText role="heading" variant="heading" numberOfLines={3} isCentered>
+      <OverlayHeading variant="heading" numberOfLines={3} isCentered>
         {title}
-      </AppText>
+      </OverlayHeading>
       {!!message && (
         <AppText variant={messageVariant} color="secondaryText" isCentered>
           {message}

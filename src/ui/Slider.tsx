@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../design/theme';
 import { MIN_TOUCH_SIZE } from '../design/tokens';
+import { Adjustable } from './Adjustable';
 import { AppText } from './AppText';
 import { SectionLabel } from './SectionLabel';
 
@@ -36,19 +37,26 @@ export function Slider({
           </AppText>
         }
       />
-      <CommunitySlider
-        aria-label={label}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      <Adjustable
+        label={label}
+        valueText={valueText}
+        onStep={direction =>
+          onChange(Math.min(max, Math.max(min, value + direction * step)))
+        }
+      >
+        <CommunitySlider
+          importantForAccessibility="no"
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </Adjustable>
     </View>
   );
 }

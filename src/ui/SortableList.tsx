@@ -10,6 +10,9 @@ import ReorderableList, {
 /** Leaves horizontal movement to swipe-to-delete and to the system's back swipe. */
 const DRAG_ACTIVATION_OFFSET = 6;
 
+/** On Android the default fade would show the swipe action through the dragged card. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
 interface SortableListProps<T>
   extends Omit<ReorderableListProps<T>, 'onReorder' | 'panGesture'> {
   /** Stores `item` at the position of `target`. */
@@ -49,6 +52,7 @@ export function SortableList<T>({
       onReorder={handleReorder}
       // @ts-expect-error The list takes a builder gesture, but names the type that gesture-handler 3 gave to its hooks.
       panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
       windowSize={7}
       {...props}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ColorName } from '../design/colors';
 import { useColors } from '../design/theme';
 
@@ -14,6 +14,8 @@ export function Spinner({
   size = 'small',
 }: SpinnerProps): ReactElement {
   return (
-    <ActivityIndicator aria-hidden size={size} color={useColors()[color]} />
+    <View aria-hidden>
+      <ActivityIndicator size={size} color={useColors()[color]} />
+    </View>
   );
 }

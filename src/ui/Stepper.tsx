@@ -40,7 +40,7 @@ export function Stepper({
       >
         <Icon glyph={Minus} size={15} />
       </Touchable>
-      <AppText variant="label" isTabular aria-live="polite">
+      <AppText variant="label" isTabular accessibilityLiveRegion="polite">
         {valueText}
       </AppText>
       <Touchable

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { shadows } from '../design/colors';
 import { createThemedStyles } from '../design/theme';
 import { MOTION_DURATION_MS, radii } from '../design/tokens';
@@ -20,6 +20,7 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   return (
     <Touchable
       role="switch"
@@ -34,7 +35,11 @@ export function SwitchRow({
         trailing={
           <Animated.View style={[styles.track, value && styles.trackOn]}>
             <Animated.View
-              style={[styles.thumb, value && styles.thumbOn, THUMB_TRANSITION]}
+              style={[
+                styles.thumb,
+                value && styles.thumbOn,
+                !isMotionReduced && THUMB_TRANSITION,
+              ]}
             />
           </Animated.View>
         }

@@ -1,8 +1,13 @@
-import type { ReactElement, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, type ReactElement, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { shadows } from '../design/colors';
 import { createThemedStyles, useColors } from '../design/theme';
-import { radii, spacing, typography } from '../design/tokens';
+import { MAX_FONT_SCALE, radii, spacing, typography } from '../design/tokens';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
@@ -23,12 +28,18 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  useEffect(() => {
+    if (errorMessage) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
+
   return (
     <View style={styles.field}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,
           variant !== 'title' && styles.box,

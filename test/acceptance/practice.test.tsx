@@ -99,7 +99,7 @@ test('acceptance 7: seeking back 0.5 s from 0.3 s stops at 0', async () => {
   const devices = await openTopic(addTake);
   await press('Play');
   await advanceTime(devices, 300);
-  const scrubber = screen.getByRole('slider', { name: 'Position' });
+  const scrubber = screen.getByRole('adjustable', { name: 'Position' });
   expect(scrubber).toHaveAccessibilityValue({ text: '0:00.3 of 0:01.5' });
 
   await press('Back 0.5 seconds');

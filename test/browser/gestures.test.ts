@@ -70,7 +70,7 @@ async function getCenter(locator: Locator) {
 async function drag(
   locator: Locator,
   offset: { x: number; y: number },
-  holdMs = 100,
+  holdMs = 300,
 ) {
   const { x, y } = await getCenter(locator);
   await page.mouse.down();

@@ -30,7 +30,11 @@ export function TaskProgress(): ReactElement {
     <View style={styles.container}>
       <View style={styles.status}>
         <Spinner />
-        <AppText variant="caption" aria-live="polite" style={styles.label}>
+        <AppText
+          variant="caption"
+          accessibilityLiveRegion="polite"
+          style={styles.label}
+        >
           {label}
         </AppText>
         {fraction !== null && (

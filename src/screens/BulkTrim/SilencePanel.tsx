@@ -40,7 +40,7 @@ export function SilencePanel({
         <Icon glyph={icon} color={iconColor} />
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="row"
           style={styles.title}
         >

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MicrophoneBanner } from '../../components/MicrophoneBanner';
-import { spacing } from '../../design/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../design/tokens';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type {
@@ -17,6 +17,7 @@ import { toggleItemStar } from '../../services/items';
 import type { Recording } from '../../types/records';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { useLayoutRoom } from '../../ui/useLayoutRoom';
 import { PhaseDisc } from './PhaseDisc';
 import { PhaseSteps } from './PhaseSteps';
 
@@ -56,7 +57,8 @@ export function RoundView({
   const runAction = useAction();
   const { bottom } = useSafeAreaInsets();
   const { phase, pauseReason } = useStore(session.state);
-  const isLong = text.length > MAX_DISPLAY_SIZED_LENGTH;
+  const { isTextLarge } = useLayoutRoom();
+  const isLong = isTextLarge || text.length > MAX_DISPLAY_SIZED_LENGTH;
   const [title, message] = pauseReason
     ? ['Paused', PAUSE_MESSAGES[pauseReason]]
     : PHASE_CAPTIONS[phase];
@@ -84,10 +86,19 @@ export function RoundView({
         />
       )}
       <View style={styles.caption}>
-        <AppText variant="heading" isCentered>
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          isCentered
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" isCentered>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          isCentered
+        >
           {message}
         </AppText>
       </View>
@@ -102,12 +113,14 @@ export function RoundView({
           onPress={() =>
             lastTake && runAction(toggleItemStar(services, lastTake))
           }
+          isCompact
           style={styles.starButton}
         />
         <Button
           label={pauseReason ? 'Resume' : 'Pause'}
           icon={pauseReason ? Play : Pause}
           onPress={pauseReason ? session.startRounds : session.pauseRounds}
+          isCompact
           style={styles.pauseButton}
         />
       </View>

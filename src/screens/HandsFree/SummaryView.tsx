@@ -99,10 +99,11 @@ export function SummaryView({
           <Button
             label="Discard unstarred rounds"
             variant="secondary"
+            isCompact
             onPress={discardUnstarred}
           />
         )}
-        <Button label="Done" onPress={onDone} />
+        <Button label="Done" isCompact onPress={onDone} />
       </View>
     </>
   );

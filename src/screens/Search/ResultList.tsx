@@ -83,7 +83,7 @@ export function ResultList({ results, onOpen }: ResultListProps): ReactElement {
         <AppText
           variant="small"
           color="secondaryText"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.summary}
         >
           Found in {formatCount(results.groups.length, 'topic')}

@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMPACT_FONT_SCALE, spacing } from '../../design/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  spacing,
+} from '../../design/tokens';
 import { useRecording } from '../../hooks/useRecording';
 import { formatIpa } from '../../text/labels';
 import type { TopicData } from '../../types/library';
@@ -14,7 +18,7 @@ const COLLAPSED_LINE_COUNT = 3;
 /** A longer text is set smaller, so that three lines hold more of it. */
 const MAX_TITLE_SIZED_LENGTH = 48;
 /** The header, the recording panel and the tab bar, which stay visible around expanded text. */
-const RESERVED_HEIGHT = 256;
+const RESERVED_HEIGHT = 260;
 
 /** The text to say: collapsed to three lines, and in full after a tap or during capture. */
 export function PracticeText({
@@ -38,7 +42,9 @@ export function PracticeText({
     : selectedSentence;
   const text = partialText ?? topic.text;
   const isExpanded = isExpandedByTap || captureTarget !== null;
-  const maxFontSizeMultiplier = isExpanded ? 2 : COMPACT_FONT_SCALE;
+  const maxFontSizeMultiplier = isExpanded
+    ? MAX_FONT_SCALE
+    : COMPACT_FONT_SCALE;
   return (
     <ScrollView
       alwaysBounceVertical={false}

@@ -69,7 +69,7 @@ test('a long press on a word starts Focus', async () => {
 });
 
 test('says when the take does not match the text', async () => {
-  await openComparison('Um');
+  await openComparison('Good morning');
   expect(
     await screen.findByText(/does not seem to match the text/),
   ).toBeVisible();

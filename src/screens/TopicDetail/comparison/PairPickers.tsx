@@ -16,6 +16,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { useOverlays } from '../../../ui/overlays';
 import { Touchable } from '../../../ui/Touchable';
+import { useLayoutRoom } from '../../../ui/useLayoutRoom';
 import { useSelectionStore } from '../topicSelection';
 import { ItemPickerSheet } from './ItemPickerSheet';
 
@@ -65,6 +66,7 @@ export function PairPickers({
   pair,
 }: PairPickersProps): ReactElement {
   const styles = useStyles();
+  const { isTextLarge } = useLayoutRoom();
   const { openOverlay } = useOverlays();
   const selectionStore = useSelectionStore();
 
@@ -83,7 +85,7 @@ export function PairPickers({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={isTextLarge ? styles.column : styles.row}>
       <PickerButton
         caption="You"
         color="recording"
@@ -120,8 +122,12 @@ export function PairPickers({
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', gap: 10 },
+  column: { gap: 10 },
   picker: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 'auto',
+    minWidth: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -161,11 +161,11 @@ export function PlayerBar(props: PlayerBarProps): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   bar: {
     paddingHorizontal: 10,
-    paddingTop: spacing.xs,
+    paddingTop: 0,
     paddingBottom: spacing.sm,
     boxShadow: shadows.floating,
   },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginTop: -6 },
   capsule: {
     width: '15%',
     minWidth: MIN_TOUCH_SIZE,

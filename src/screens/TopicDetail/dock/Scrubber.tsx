@@ -6,7 +6,11 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { createThemedStyles } from '../../../design/theme';
-import { COMPACT_FONT_SCALE, radii, spacing } from '../../../design/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+} from '../../../design/tokens';
 import { usePlayback, usePlaybackProgress } from '../../../hooks/usePlayback';
 import type { PlaybackState } from '../../../services/playback/playbackState';
 import {
@@ -15,16 +19,14 @@ import {
 } from '../../../services/playback/programs';
 import { formatClockTime } from '../../../text/labels';
 import type { TabName } from '../../../types/library';
+import { Adjustable } from '../../../ui/Adjustable';
 import { AppText } from '../../../ui/AppText';
 import { useWidth } from '../../../ui/useWidth';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubberProps {
   tab: TabName;
   program: Program | null;
   onSeek(positionMs: number): void;
-  /** A screen reader's swipe up or down. */
   onStep(direction: -1 | 1): void;
 }
 
@@ -76,15 +78,10 @@ export function Scrubber({
     maxFontSizeMultiplier: COMPACT_FONT_SCALE,
   } as const;
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Position"
-      aria-valuetext={`${positionText} of ${durationText}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
+    <Adjustable
+      label="Position"
+      valueText={`${positionText} of ${durationText}`}
+      onStep={onStep}
       style={styles.row}
     >
       <AppText {...timeProps}>{positionText}</AppText>
@@ -96,7 +93,7 @@ export function Scrubber({
         </View>
       </GestureDetector>
       <AppText {...timeProps}>{durationText}</AppText>
-    </View>
+    </Adjustable>
   );
 }
 
@@ -107,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 10,
     paddingHorizontal: 6,
   },
-  touchArea: { flex: 1, paddingVertical: spacing.lg - 2 },
+  touchArea: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: {
     height: 4,
     overflow: 'hidden',

@@ -58,7 +58,7 @@ export function TabBar({ topicData, onSelectTab }: TabBarProps): ReactElement {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(spacing.sm, bottom - 8) }]}
+      style={[styles.bar, { paddingBottom: Math.max(spacing.sm, bottom) }]}
     >
       <View style={styles.half}>
         {renderTab('recordings')}

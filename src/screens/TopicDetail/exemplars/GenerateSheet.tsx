@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { VoiceList } from '../../../components/VoiceList';
 import { useBusyAction } from '../../../hooks/useAction';
 import { useLibrary } from '../../../hooks/useLibrary';
@@ -35,6 +36,8 @@ export function GenerateSheet({
   const services = useServices();
   const { closeOverlay } = useOverlays();
   const { isBusy, runAction } = useBusyAction();
+  // On a small phone the slider would leave no room for the text above the keyboard.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const voices = useVoices();
   const defaultVoiceId = useLibrary(({ settings }) => settings.defaultVoiceId);
   const [text, setText] = useState(topic.text);
@@ -66,15 +69,17 @@ export function GenerateSheet({
       title="Generate an exemplar"
       footer={
         <>
-          <Slider
-            label="Speaking rate"
-            valueText={RATE_LABELS.get(rate) ?? ''}
-            value={rate}
-            min={Math.min(...RATE_LABELS.keys())}
-            max={Math.max(...RATE_LABELS.keys())}
-            step={RATE_STEP}
-            onChange={setRate}
-          />
+          {!isKeyboardVisible && (
+            <Slider
+              label="Speaking rate"
+              valueText={RATE_LABELS.get(rate) ?? ''}
+              value={rate}
+              min={Math.min(...RATE_LABELS.keys())}
+              max={Math.max(...RATE_LABELS.keys())}
+              step={RATE_STEP}
+              onChange={setRate}
+            />
+          )}
           <Button
             label="Generate"
             disabled={!voice || textError !== null}

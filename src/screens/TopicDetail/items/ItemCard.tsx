@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { decodePeaks } from '../../../audio/peaks';
 import { TagChips } from '../../../components/TagChips';
 import { Waveform } from '../../../components/Waveform';
-import { NARROW_SCREEN_WIDTH, spacing } from '../../../design/tokens';
+import { spacing } from '../../../design/tokens';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../hooks/useServices';
 import { getItemName, isExemplar } from '../../../storage/queries';
@@ -19,6 +19,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { StarButton } from '../../../ui/StarButton';
 import { SwipeToDelete } from '../../../ui/SwipeToDelete';
 import { Touchable } from '../../../ui/Touchable';
+import { useLayoutRoom } from '../../../ui/useLayoutRoom';
 import { selectItem, useSelectionStore } from '../topicSelection';
 import { TranscriptView } from '../words/TranscriptView';
 import { createItemProgram, getItemTab } from './itemTab';
@@ -52,7 +53,7 @@ export const ItemCard = memo(function ItemCardView({
   const { playback } = useServices();
   const selectionStore = useSelectionStore();
   const actions = useItemActions(item);
-  const hasRoom = useWindowDimensions().width > NARROW_SCREEN_WIDTH;
+  const { isNarrow } = useLayoutRoom();
   const nowMs = useCurrentTime();
   const name = getItemName(item);
   const tab = getItemTab(item);
@@ -89,7 +90,7 @@ export const ItemCard = memo(function ItemCardView({
                 {details}
               </AppText>
             </View>
-            {hasRoom && !isExpanded && !statusLabel && (
+            {!isNarrow && !isExpanded && !statusLabel && (
               <Bars
                 amplitudes={decodePeaks(item.peaks)}
                 width={58}

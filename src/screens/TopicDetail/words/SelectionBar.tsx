@@ -37,6 +37,7 @@ export function SelectionBar({
       <Button
         label="Word actions"
         size="small"
+        isCompact
         onPress={() => openWordMenu(selection)}
       />
     </Panel>

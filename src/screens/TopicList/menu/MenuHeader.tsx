@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../design/tokens';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
+import { OverlayHeading } from '../../../ui/OverlayHeading';
 import { Panel } from '../../../ui/Panel';
 
 export function MenuHeader(): ReactElement {
@@ -13,9 +14,7 @@ export function MenuHeader(): ReactElement {
         <Icon glyph={AudioWaveform} size={26} color="exemplar" />
       </Panel>
       <View style={styles.texts}>
-        <AppText role="heading" variant="navigation">
-          Sayback
-        </AppText>
+        <OverlayHeading variant="navigation">Sayback</OverlayHeading>
         <AppText variant="small" color="secondaryText">
           Everything stays on this phone
         </AppText>
