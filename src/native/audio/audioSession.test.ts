@@ -111,6 +111,19 @@ test('playback during a recording leaves the recording running', async () => {
   expect(mockMicrophone.isRecording).toBe(true);
 });
 
+test('playback returns to the playback category after a recording with a cue', async () => {
+  const { startPlayback, startRecording, stopRecording } = setUpDevices();
+  await startRecording();
+  await startPlayback();
+  await renderToEnd();
+  await stopRecording();
+  await startPlayback();
+  expect(mockSystem.sources.map(source => source.startSession)).toMatchObject([
+    { category: 'playAndRecord', isActive: true },
+    { category: 'playback', isActive: true },
+  ]);
+});
+
 test('starting a recording silences a running playback', async () => {
   const { listener, startPlayback, startRecording } = setUpDevices();
   await startPlayback();
