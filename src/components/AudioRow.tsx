@@ -14,10 +14,12 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { useLayoutRoom } from '../ui/useLayoutRoom';
+import { TagChips } from './TagChips';
 import { Waveform } from './Waveform';
 
 interface AudioRowProps extends Excerpt {
   name: string;
+  tagIds?: string[];
   tab: TabName;
   color: 'recording' | 'exemplar';
   /** Marks the clip that attempts are compared with. */
@@ -29,6 +31,7 @@ interface AudioRowProps extends Excerpt {
 /** A compact row that plays or pauses one file. */
 export function AudioRow({
   name,
+  tagIds = [],
   audio,
   range,
   tab,
@@ -61,9 +64,12 @@ export function AudioRow({
             isFilled
           />
         </View>
-        <AppText variant="menu" numberOfLines={2} style={styles.name}>
-          {name}
-        </AppText>
+        <View style={styles.name}>
+          <AppText variant="menu" numberOfLines={2}>
+            {name}
+          </AppText>
+          {tagIds.length > 0 && <TagChips tagIds={tagIds} />}
+        </View>
         {!isNarrow && (
           <View style={styles.waveform}>
             <Waveform
@@ -101,7 +107,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.fill,
   },
   chosenDisc: { backgroundColor: colors.exemplarTint },
-  name: { flex: 1 },
+  name: { flex: 1, gap: 2, paddingVertical: spacing.xs },
   waveform: { width: '28%' },
   trailing: { flexDirection: 'row', marginRight: -spacing.md },
 }));

@@ -6,7 +6,7 @@ export type RootStackParams = {
   TopicList: undefined;
   /** Without a topicId it creates a topic. */
   TopicEditor: { topicId?: string };
-  /** `itemId` is a take, an exemplar or a segment to open on `tab`. */
+  /** `itemId` is a take, an exemplar or an attempt to open on `tab`. */
   TopicDetail: { topicId: string; tab?: TabName; itemId?: string };
   HandsFree: { exercise: Exercise; text: string; ipa?: string };
   VideoSearch: { url: string; phrase: string };

@@ -3,7 +3,6 @@ import { encodeWav } from '../audio/wav';
 import type { StagedFile } from '../storage/persistence';
 import { findById } from '../storage/queries';
 import { mergeChanged, updateById, updateTopicData } from '../storage/updates';
-import { splitSentences } from '../text/sentences';
 import { splitWords } from '../text/tokens';
 import { findWordRuns } from '../text/wordMatching';
 import type { TimedWord } from '../types/audio';
@@ -12,6 +11,7 @@ import type { Exemplar, FocusSegment, SegmentClip } from '../types/records';
 import { stageAudioFile } from './audioFiles';
 import type { ServiceContext } from './context';
 import { requireTopicData } from './newItems';
+import { findTakeSentenceIndex, listSentences } from './takeSentence';
 import { withTemporaryDirectory } from './temporaryFiles';
 import { loadItemWords } from './transcription/transcripts';
 
@@ -149,11 +149,10 @@ function getOccurrenceIndex(
   selection: WordSelection,
 ): number {
   const phraseWords = splitWords(getSelectedText(selection));
-  const sentenceText = findById(recordings, selection.source.id)?.sentenceText;
-  const sentences = splitSentences(topic.text);
-  const sentenceIndex = sentenceText ? sentences.indexOf(sentenceText) : 0;
-  const earlierWords = sentences
-    .slice(0, Math.max(0, sentenceIndex))
+  const take = findById(recordings, selection.source.id);
+  const sentenceIndex = take && findTakeSentenceIndex(topic, take);
+  const earlierWords = listSentences(topic)
+    .slice(0, sentenceIndex ?? 0)
     .flatMap(splitWords);
   return findWordRuns(
     [...earlierWords, ...listTexts(selection.words)],

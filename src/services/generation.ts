@@ -9,7 +9,7 @@ import {
 } from '../storage/updates';
 import { PracticeTextSchema } from '../types/inputs';
 import type { TopicData } from '../types/library';
-import type { Exemplar } from '../types/records';
+import type { Exemplar, Topic } from '../types/records';
 import type { Voice } from '../types/speechDevices';
 import { stageAudioFile, type StagedAudio } from './audioFiles';
 import type { ServiceContext } from './context';
@@ -136,4 +136,12 @@ export function regenerateExemplar(
       { files: [staged.file] },
     ),
   );
+}
+
+/** True for a generated exemplar whose text is its own, or from before an edit of the topic. */
+export function readsOtherText(
+  { ttsText }: Exemplar,
+  { text }: Topic,
+): boolean {
+  return ttsText !== null && ttsText !== text;
 }

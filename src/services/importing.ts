@@ -30,6 +30,12 @@ const AUDIO_EXTENSION_PATTERN = /\.(m4a|wav|mp3)$/i;
 
 export type ImportKind = 'recording' | 'exemplar';
 
+interface ImportOptions {
+  /** Skips the files that have not started. */
+  signal?: AbortSignal;
+  onProgress?(finishedCount: number): void;
+}
+
 export type ImportResult =
   | { fileName: string; itemId: string; errorMessage: null }
   | { fileName: string; itemId: null; errorMessage: string };
@@ -137,10 +143,16 @@ export async function importFiles(
   topicId: string,
   kind: ImportKind,
   pickedFiles: PickedFile[],
+  { signal, onProgress }: ImportOptions = {},
 ): Promise<ImportResult[]> {
   const results: ImportResult[] = [];
   for (const pickedFile of pickedFiles) {
     const fileName = pickedFile.name;
+    onProgress?.(results.length);
+    if (signal?.aborted) {
+      results.push({ fileName, itemId: null, errorMessage: 'Cancelled' });
+      continue;
+    }
     try {
       const itemId = await withTemporaryDirectory(
         context.devices.fileSystem,

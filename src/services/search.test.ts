@@ -118,7 +118,7 @@ describe('locateItem', () => {
   it.each([
     ['recordings', take, take.id],
     ['exemplars', exemplar, exemplar.id],
-    ['focus', attempt, segment.id],
+    ['focus', attempt, attempt.id],
   ])(
     'returns the row that shows an item of the %s tab',
     (tab, item, itemId) => {

@@ -104,8 +104,6 @@ export function locateItem(
   if (isExemplar(item)) {
     return { tab: 'exemplars', itemId: item.id };
   }
-  const segment = findSegmentOfAttempt(topicData, item.id);
-  return segment
-    ? { tab: 'focus', itemId: segment.id }
-    : { tab: 'recordings', itemId: item.id };
+  const isAttempt = findSegmentOfAttempt(topicData, item.id) !== undefined;
+  return { tab: isAttempt ? 'focus' : 'recordings', itemId: item.id };
 }

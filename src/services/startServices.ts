@@ -8,7 +8,7 @@ export const AUTOMATIC_BACKUP_DELAY_MS = 3000;
 /** Loads the library and starts the background work. Returns a function that stops it. */
 export function startServices(services: Services): Unsubscribe {
   const { devices, store, playback, transcription } = services;
-  let resumeTranscription: Unsubscribe | undefined;
+  const backgroundHolds: Unsubscribe[] = [];
   let cancelBackupTimeout: Unsubscribe | undefined;
 
   /** Runs at launch and at each return to the app, but never on a store that failed to load. */
@@ -33,12 +33,13 @@ export function startServices(services: Services): Unsubscribe {
     }),
     devices.lifecycle.subscribe(lifecycleState => {
       if (lifecycleState === 'background') {
-        playback.pause();
         cancelBackupTimeout?.();
-        resumeTranscription ??= transcription.suspendTranscription();
+        backgroundHolds.push(
+          playback.blockPlayback(),
+          transcription.suspendTranscription(),
+        );
       } else {
-        resumeTranscription?.();
-        resumeTranscription = undefined;
+        backgroundHolds.splice(0).forEach(release => release());
         runForegroundTasks();
       }
     }),

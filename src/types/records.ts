@@ -82,6 +82,8 @@ export const RecordingSchema = v.object({
   source: v.picklist(['mic', 'import']),
   /** The one sentence of the topic text that the take covers, or null for all of it. */
   sentenceText: v.nullable(v.string()),
+  /** Its index when the take was recorded, which tells repeated sentences apart. */
+  sentenceIndex: v.optional(v.number()),
   trimmedAt: v.nullable(TimeSchema),
 });
 

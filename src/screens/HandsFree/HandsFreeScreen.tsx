@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
@@ -38,6 +39,9 @@ export function HandsFreeScreen({
     };
   }, [session]);
 
+  // Close, Android's back button and the iOS back swipe all lead to the summary first.
+  usePreventRemove(!isFinished, session.finishRounds);
+
   const hasNothingToShow = isFinished && takes.length === 0;
   useEffect(() => {
     if (hasNothingToShow) {
@@ -64,7 +68,7 @@ export function HandsFreeScreen({
               : `Round ${Math.min(roundNumber, roundCount)} of ${roundCount}`
           }
           exitKind="close"
-          onExit={isFinished ? navigation.goBack : session.finishRounds}
+          onExit={navigation.goBack}
           trailing={
             !isFinished && (
               <IconButton

@@ -7,7 +7,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteTopic } from '../../hooks/useDeleteTopic';
 import { useTopicData } from '../../hooks/useLibrary';
-import { useRecording } from '../../hooks/useRecording';
+import { useIsRecorderBusy } from '../../hooks/useRecording';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { toggleTopicFavorite } from '../../services/topics';
@@ -30,8 +30,10 @@ export function TopicDetailScreen({
   const runAction = useAction();
   const deleteTopic = useDeleteTopic();
   const { showMenu } = useDialogs();
-  const isRecorderBusy = useRecording(({ status }) => status !== 'idle');
-  const [selectionStore] = useState(() => createSelectionStore(route.params));
+  const isRecorderBusy = useIsRecorderBusy();
+  const [selectionStore] = useState(() =>
+    createSelectionStore(topicData, route.params),
+  );
 
   useFocusEffect(
     useCallback(

@@ -1,7 +1,7 @@
 import { resolveComparisonPair } from '../../services/comparison/comparisonPair';
 import type { CaptureTarget } from '../../services/recording/captureFile';
+import { listSentences } from '../../services/takeSentence';
 import { findById } from '../../storage/queries';
-import { splitSentences } from '../../text/sentences';
 import type { TopicData } from '../../types/library';
 import type { TopicSelection } from './topicSelection';
 
@@ -28,5 +28,5 @@ export function findTargetText(
 ): string | null {
   return sentenceIndex === null
     ? findById(segments, segmentId)?.words ?? null
-    : splitSentences(topic.text)[sentenceIndex];
+    : listSentences(topic)[sentenceIndex];
 }

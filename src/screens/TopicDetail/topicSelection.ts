@@ -8,7 +8,8 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import type { RootNavigation, RootStackParams } from '../../navigation/routes';
 import type { ComparisonChoice } from '../../services/comparison/comparisonPair';
 import type { WordSelection } from '../../services/focus';
-import type { TabName } from '../../types/library';
+import { findSegmentOfAttempt } from '../../storage/queries';
+import type { TabName, TopicData } from '../../types/library';
 
 /** What the learner has open on each tab. It lasts as long as the screen. */
 export interface TopicSelection {
@@ -28,17 +29,19 @@ export type SelectionStore = StoreApi<TopicSelection>;
 export type ItemTab = keyof TopicSelection['itemIds'];
 export type TopicTabParams = Record<TabName, undefined>;
 
-export function createSelectionStore({
-  tab = 'recordings',
-  itemId,
-}: RootStackParams['TopicDetail']): SelectionStore {
+export function createSelectionStore(
+  topicData: TopicData | undefined,
+  { tab = 'recordings', itemId }: RootStackParams['TopicDetail'],
+): SelectionStore {
+  const segment =
+    topicData && itemId ? findSegmentOfAttempt(topicData, itemId) : undefined;
   return createStore<TopicSelection>(() => ({
     tab,
     itemIds: { recordings: itemId, exemplars: itemId },
     matchedItemId: itemId ?? null,
     wordSelection: null,
     comparison: {},
-    segmentId: itemId ?? null,
+    segmentId: segment?.id ?? null,
     clipExemplarId: null,
   }));
 }

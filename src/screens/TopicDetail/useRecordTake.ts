@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -54,6 +55,7 @@ async function playAgainstExemplar(
 /** Returns a function that records for the current tab and then selects the new take. */
 export function useRecordTake(topicData: TopicData): () => Promise<void> {
   const services = useServices();
+  const navigation = useNavigation();
   const runAction = useAction();
   const selectionStore = useSelectionStore();
 
@@ -64,6 +66,8 @@ export function useRecordTake(topicData: TopicData): () => Promise<void> {
     if (!recordingId) {
       return;
     }
+    // What was paused for the capture is no longer what Play should start.
+    services.playback.stop();
     if (!target.segmentId) {
       selectItem(selectionStore, 'recordings', recordingId);
       selectionStore.setState(({ comparison }) => ({
@@ -75,7 +79,9 @@ export function useRecordTake(topicData: TopicData): () => Promise<void> {
       }));
     }
     const selection = selectionStore.getState();
-    if (selection.tab !== startSelection.tab || reason !== 'stopped') {
+    const hasMovedOn =
+      !navigation.isFocused() || selection.tab !== startSelection.tab;
+    if (hasMovedOn || reason !== 'stopped') {
       return;
     }
     if (selection.tab === 'comparison' || target.segmentId) {

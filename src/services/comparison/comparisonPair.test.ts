@@ -6,6 +6,7 @@ import {
   getTopicData,
 } from '../../../test/support/seedLibrary';
 import { toggleItemStar } from '../items';
+import { editTopic } from '../topics';
 import {
   findPairExcerpt,
   resolveComparisonPair,
@@ -70,4 +71,37 @@ test('cuts a sentence out of a take of the whole text', async () => {
     startMs: 480,
     endMs: 1320,
   });
+});
+
+function editText(
+  { services, topicId }: Awaited<ReturnType<typeof setUpTakes>>,
+  text: string,
+) {
+  return editTopic(services, topicId, {
+    title: 'Weather',
+    text,
+    ipa: '',
+    tagIds: [],
+  });
+}
+
+test('keeps a take with its sentence when only punctuation is edited', async () => {
+  const fixture = await setUpTakes([1]);
+  await editText(fixture, 'Hello. Sit down. Thank you!');
+  expect(fixture.resolvePair().sentenceIndex).toBe(2);
+});
+
+test('does not default to a take whose sentence was edited away', async () => {
+  const fixture = await setUpTakes([null, 1]);
+  await editText(fixture, 'Sit down. Good night.');
+  expect(fixture.resolvePair().take?.name).toBe('Take 1');
+});
+
+test('keeps a take of a repeated sentence with its own occurrence', async () => {
+  const fixture = await setUpTakes([]);
+  await editText(fixture, 'Sit down. Thank you. Sit down.');
+  await addTake(fixture.services, fixture.topicId, undefined, {
+    sentenceIndex: 2,
+  });
+  expect(fixture.resolvePair().sentenceIndex).toBe(2);
 });

@@ -4,11 +4,17 @@ import {
   isExemplar,
   listTakes,
 } from '../../storage/queries';
-import { findSentenceRanges, splitSentences } from '../../text/sentences';
+import { findSentenceRanges } from '../../text/sentences';
 import type { TimedWord, TimeRange } from '../../types/audio';
 import type { AudioItem, TopicData } from '../../types/library';
-import type { Exemplar, Recording } from '../../types/records';
+import type { Exemplar, Recording, Topic } from '../../types/records';
 import type { Excerpt } from '../playback/programs';
+import {
+  findTakeSentence,
+  findTakeSentenceIndex,
+  listSentences,
+  type TakeSentence,
+} from '../takeSentence';
 
 /** Keeps the first and last sounds of a sentence, which word timings often cut. */
 const SENTENCE_PADDING_MS = 120;
@@ -22,6 +28,7 @@ export interface ComparisonChoice {
 }
 
 export interface ComparisonPair {
+  topic: Topic;
   take: Recording | undefined;
   exemplar: Exemplar | undefined;
   /** Empty for a text of one sentence. */
@@ -35,46 +42,41 @@ function findDefaultTake(takes: Recording[]): Recording | undefined {
   );
 }
 
-/** Returns null for a take of the whole text, or of a sentence that was since edited. */
-export function findSentenceIndex(
-  sentences: string[],
-  { sentenceText }: Recording,
-): number | null {
-  const index = sentenceText === null ? -1 : sentences.indexOf(sentenceText);
-  return index < 0 ? null : index;
-}
-
 /** A take of one sentence is only ever paired with that sentence. */
 export function resolveComparisonPair(
   topicData: TopicData,
   choice: ComparisonChoice,
 ): ComparisonPair {
-  const allSentences = splitSentences(topicData.topic.text);
-  const sentences = allSentences.length > 1 ? allSentences : [];
+  const { topic } = topicData;
+  const sentences = listSentences(topic).length > 1 ? listSentences(topic) : [];
   const takes = listTakes(topicData);
   const chosenTake = findById(takes, choice.takeId ?? null);
   const preferredTake = chosenTake ?? findDefaultTake(takes);
   const requestedIndex =
     choice.sentenceIndex === undefined && preferredTake
-      ? findSentenceIndex(sentences, preferredTake)
+      ? findTakeSentenceIndex(topic, preferredTake)
       : choice.sentenceIndex ?? null;
   const sentenceIndex =
     requestedIndex !== null && requestedIndex < sentences.length
       ? requestedIndex
       : null;
 
-  const wholeTakes = takes.filter(
-    take => findSentenceIndex(sentences, take) === null,
-  );
-  const sentenceTakes =
-    sentenceIndex === null
-      ? []
-      : takes.filter(take => take.sentenceText === sentences[sentenceIndex]);
+  const listTakesOf = (sentence: TakeSentence | null): Recording[] =>
+    takes.filter(take => findTakeSentence(topic, take) === sentence);
+  const wholeTakes = listTakesOf('whole_text');
+  const sentenceTakes = listTakesOf(sentenceIndex);
+  // A take of an edited sentence belongs nowhere, so it shows only when the learner picks it.
+  const isChosenTakeEligible =
+    chosenTake &&
+    [sentenceIndex ?? 'edited', 'whole_text'].includes(
+      findTakeSentence(topic, chosenTake),
+    );
   return {
+    topic,
     sentences,
     sentenceIndex,
     take:
-      [...sentenceTakes, ...wholeTakes].find(take => take === chosenTake) ??
+      (isChosenTakeEligible ? chosenTake : undefined) ??
       findDefaultTake(sentenceTakes) ??
       findDefaultTake(wholeTakes),
     exemplar:
@@ -96,13 +98,13 @@ export function padRange(
 
 /** Returns the part of `item` that the pair covers, or null when its `words` do not locate the sentence. */
 export function findPairExcerpt(
-  { sentences, sentenceIndex }: ComparisonPair,
+  { topic, sentences, sentenceIndex }: ComparisonPair,
   item: AudioItem,
   words: TimedWord[],
 ): Excerpt | null {
   if (
     sentenceIndex === null ||
-    (!isExemplar(item) && item.sentenceText === sentences[sentenceIndex])
+    (!isExemplar(item) && findTakeSentence(topic, item) === sentenceIndex)
   ) {
     return { audio: item };
   }

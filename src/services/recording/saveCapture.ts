@@ -82,6 +82,7 @@ function addCapturedRecording(
       sentenceIndex === null
         ? null
         : splitSentences(topic.text)[sentenceIndex] ?? null,
+    ...(sentenceIndex !== null && { sentenceIndex }),
     trimmedAt: null,
   });
   return {

@@ -110,3 +110,32 @@ test("shows a passage's pace beside the exemplar's", async () => {
     await screen.findByText(/^Words per minute: you \d+ · exemplar \d+$/),
   ).toBeVisible();
 });
+
+describe('a take that is still being saved', () => {
+  async function stopWithSlowSave() {
+    const devices = await openComparison();
+    const { convertRange } = devices.trimmer;
+    devices.trimmer.convertRange = async (...conversion) => {
+      await new Promise<void>(resolve =>
+        devices.timer.startTimeout(resolve, 500),
+      );
+      return convertRange(...conversion);
+    };
+    await recordFor(devices, 1000);
+    return devices;
+  }
+
+  test('does not play after the learner has left the topic', async () => {
+    const devices = await stopWithSlowSave();
+    await press('Back');
+    await advanceTime(devices, 1000);
+    expect(devices.player.history).toEqual([]);
+  });
+
+  test('does not play in the background', async () => {
+    const devices = await stopWithSlowSave();
+    devices.lifecycle.setState('background');
+    await advanceTime(devices, 1000);
+    expect(devices.player.history).toEqual([]);
+  });
+});

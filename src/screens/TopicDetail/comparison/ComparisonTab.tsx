@@ -62,9 +62,7 @@ export function ComparisonTab({
   );
   useProgramSwap(program, take !== undefined && model !== undefined);
 
-  const handsFreeButton = (
-    <HandsFreeButton topic={topic} pair={pair} model={model} />
-  );
+  const handsFreeButton = <HandsFreeButton pair={pair} model={model} />;
   return (
     <TabLayout tab="comparison" topicData={topicData} program={program}>
       <ScrollView contentContainerStyle={styles.content}>

@@ -1,28 +1,25 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRecording } from '../../../hooks/useRecording';
+import { useIsRecorderBusy } from '../../../hooks/useRecording';
 import type { ComparisonPair } from '../../../services/comparison/comparisonPair';
 import type { Excerpt } from '../../../services/playback/programs';
 import { formatIpa } from '../../../text/labels';
-import type { Topic } from '../../../types/records';
 import { Button } from '../../../ui/Button';
 import { useSelectionStore, useTabNavigation } from '../topicSelection';
 
 interface HandsFreeButtonProps {
-  topic: Topic;
   pair: ComparisonPair;
   model: Excerpt | null | undefined;
 }
 
 export function HandsFreeButton({
-  topic,
-  pair: { sentences, sentenceIndex },
+  pair: { topic, sentences, sentenceIndex },
   model,
 }: HandsFreeButtonProps): ReactElement {
   const navigation = useTabNavigation();
   const selectionStore = useSelectionStore();
-  const isRecorderBusy = useRecording(({ status }) => status !== 'idle');
+  const isRecorderBusy = useIsRecorderBusy();
   const isWholeText = sentenceIndex === null;
 
   function startHandsFree(excerpt: Excerpt): void {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useItemWords } from '../../../hooks/useItemWords';
 import { listExcerptWords } from '../../../services/comparison/analysis';
 import type { ComparisonPair } from '../../../services/comparison/comparisonPair';
+import { readsOtherText } from '../../../services/generation';
 import type { Excerpt } from '../../../services/playback/programs';
 import type { Exemplar } from '../../../types/records';
 import { Banner } from '../../../ui/Banner';
@@ -55,6 +56,12 @@ export function PairPanel({
           modelWords={isLoading ? null : modelWords}
           isPaceShown={isPassage}
           onLongPressWord={startFocusOnWord}
+        />
+      )}
+      {readsOtherText(exemplar, pair.topic) && (
+        <Banner
+          icon={Info}
+          message="This exemplar reads a different text. Its menu on the Exemplars tab can regenerate it."
         />
       )}
       {take === null && (

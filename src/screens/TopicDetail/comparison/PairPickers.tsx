@@ -5,10 +5,13 @@ import { shadows } from '../../../design/colors';
 import { createThemedStyles, useColors } from '../../../design/theme';
 import { radii, spacing } from '../../../design/tokens';
 import {
-  findSentenceIndex,
   type ComparisonChoice,
   type ComparisonPair,
 } from '../../../services/comparison/comparisonPair';
+import {
+  findTakeSentence,
+  findTakeSentenceIndex,
+} from '../../../services/takeSentence';
 import { getItemName, listTakes } from '../../../storage/queries';
 import type { AudioItem, TopicData } from '../../../types/library';
 import type { Recording } from '../../../types/records';
@@ -80,7 +83,9 @@ export function PairPickers({
     changeChoice({
       takeId: take.id,
       sentenceIndex:
-        findSentenceIndex(pair.sentences, take) ?? pair.sentenceIndex,
+        findTakeSentence(pair.topic, take) === 'whole_text'
+          ? pair.sentenceIndex
+          : findTakeSentenceIndex(pair.topic, take),
     });
   }
 

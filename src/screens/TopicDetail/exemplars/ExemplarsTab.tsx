@@ -1,5 +1,5 @@
 import Speech from 'lucide-react-native/icons/speech';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../design/tokens';
 import { formatCount } from '../../../text/labels';
@@ -26,9 +26,21 @@ export function ExemplarsTab({
   const { openOverlay } = useOverlays();
   const openExemplar = useOpenExemplar(topic.id);
   const expandedExemplar = useExpandedItem('exemplars', exemplars);
+  const [draftText, setDraftText] = useState(topic.text);
+  useEffect(() => setDraftText(topic.text), [topic.text]);
 
   function openGenerateSheet(): void {
-    openOverlay(<GenerateSheet topic={topic} onGenerated={openExemplar} />);
+    openOverlay(
+      <GenerateSheet
+        topicId={topic.id}
+        initialText={draftText}
+        onTextChange={setDraftText}
+        onGenerated={exemplarId => {
+          setDraftText(topic.text);
+          openExemplar(exemplarId);
+        }}
+      />,
+    );
   }
 
   return (

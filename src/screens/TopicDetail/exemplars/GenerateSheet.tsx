@@ -9,7 +9,6 @@ import { useVoices } from '../../../hooks/useVoices';
 import { generateExemplar } from '../../../services/generation';
 import { NORMAL_SPEECH_RATE, selectVoice } from '../../../services/voices';
 import { findInputError, PracticeTextSchema } from '../../../types/inputs';
-import type { Topic } from '../../../types/records';
 import { Button } from '../../../ui/Button';
 import { useOverlays } from '../../../ui/overlays';
 import { Sheet } from '../../../ui/Sheet';
@@ -25,12 +24,17 @@ const RATE_LABELS = new Map([
 ]);
 
 interface GenerateSheetProps {
-  topic: Topic;
+  topicId: string;
+  initialText: string;
+  /** Lets the tab keep an edited text when the sheet is dismissed. */
+  onTextChange(text: string): void;
   onGenerated(exemplarId: string): void;
 }
 
 export function GenerateSheet({
-  topic,
+  topicId,
+  initialText,
+  onTextChange,
   onGenerated,
 }: GenerateSheetProps): ReactElement {
   const services = useServices();
@@ -40,7 +44,7 @@ export function GenerateSheet({
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const voices = useVoices();
   const defaultVoiceId = useLibrary(({ settings }) => settings.defaultVoiceId);
-  const [text, setText] = useState(topic.text);
+  const [text, setText] = useState(initialText);
   const [chosenVoiceId, setChosenVoiceId] = useState<string | null>(null);
   const [rate, setRate] = useState(NORMAL_SPEECH_RATE);
   const voice = selectVoice(voices.value ?? [], chosenVoiceId, defaultVoiceId);
@@ -57,7 +61,7 @@ export function GenerateSheet({
 
   async function generateAndClose(): Promise<void> {
     const request = { text, voiceId: voice?.id ?? null, rate };
-    const exemplarId = await generateExemplar(services, topic.id, request);
+    const exemplarId = await generateExemplar(services, topicId, request);
     if (isOpen.current) {
       await closeOverlay();
       onGenerated(exemplarId);
@@ -97,7 +101,10 @@ export function GenerateSheet({
         multiline
         value={text}
         errorMessage={textError}
-        onChangeText={setText}
+        onChangeText={value => {
+          setText(value);
+          onTextChange(value);
+        }}
         style={styles.text}
       />
       <VoiceList

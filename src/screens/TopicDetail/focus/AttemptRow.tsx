@@ -19,6 +19,7 @@ export const AttemptRow = memo(function AttemptRowView({
   return (
     <AudioRow
       name={name}
+      tagIds={attempt.tagIds}
       audio={attempt}
       tab="focus"
       color="recording"

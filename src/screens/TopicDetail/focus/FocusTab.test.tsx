@@ -6,11 +6,14 @@ import {
   advanceTime,
   longPress,
   press,
+  renderSeededApp,
+  typeText,
 } from '../../../../test/support/renderApp';
 import {
   addExemplar,
   addSegment,
   addTake,
+  addTopic,
 } from '../../../../test/support/seedLibrary';
 import { deleteRecords } from '../../../services/deletion';
 import type { Exemplar } from '../../../types/records';
@@ -95,4 +98,22 @@ test('scenario 14: without a recognizer, the topic text leads to a Focus clip', 
 
   const name = `Pause ${devices.tts.voices[0].name}`;
   expect(await screen.findByRole('button', { name })).toBeVisible();
+});
+
+test('a search result opens an attempt that is older than those listed', async () => {
+  await renderSeededApp(async services => {
+    const topicId = await addTopic(services);
+    const segment = await addSegment(
+      services,
+      await addExemplar(services, topicId),
+      1,
+    );
+    for (let index = 0; index < 5; index++) {
+      await addTake(services, topicId, undefined, { segmentId: segment.id });
+    }
+  });
+  await press('Search topics and takes');
+  await typeText('Search', 'attempt 1');
+  await press(/^Attempt 1, /);
+  expect(screen.getByRole('button', { name: 'Play Attempt 1' })).toBeVisible();
 });

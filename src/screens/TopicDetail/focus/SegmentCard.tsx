@@ -5,6 +5,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../design/tokens';
 import { useAction } from '../../../hooks/useAction';
+import { useIsRecorderBusy } from '../../../hooks/useRecording';
 import { useServices } from '../../../hooks/useServices';
 import { deleteRecords } from '../../../services/deletion';
 import { listPlayableClips } from '../../../storage/queries';
@@ -36,6 +37,7 @@ export const SegmentCard = memo(function SegmentCardView({
   const runAction = useAction();
   const selectionStore = useSelectionStore();
   const { askConfirmation } = useDialogs();
+  const isRecorderBusy = useIsRecorderBusy();
   const ipa = useMemo(() => findPhraseIpa(words), [words]);
   const isOpen = openTopicData !== null;
   const attemptCount = formatCount(attempts.length, 'attempt');
@@ -93,6 +95,7 @@ export const SegmentCard = memo(function SegmentCardView({
             label={`Delete the segment ${words}`}
             icon={Trash2}
             color="secondaryText"
+            disabled={isRecorderBusy}
             onPress={confirmDelete}
           />
         )}

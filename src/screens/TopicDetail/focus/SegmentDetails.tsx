@@ -3,7 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../design/tokens';
-import { useRecording } from '../../../hooks/useRecording';
+import { useIsRecorderBusy } from '../../../hooks/useRecording';
 import { findById, listAttempts } from '../../../storage/queries';
 import { findPhraseIpa } from '../../../text/phraseIpa';
 import type { PlayableClip, TopicData } from '../../../types/library';
@@ -34,12 +34,16 @@ export function SegmentDetails({
   const { topic, exemplars } = topicData;
   const navigation = useTabNavigation();
   const recordTake = useRecordTake(topicData);
-  const isRecorderBusy = useRecording(({ status }) => status !== 'idle');
+  const isRecorderBusy = useIsRecorderBusy();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ATTEMPT_COUNT);
   const clipExemplarId = useSelection(selection => selection.clipExemplarId);
   const chosenClip = findChosenClip(segment, clipExemplarId);
   const chosenExemplar = findById(exemplars, chosenClip?.exemplarId ?? null);
   const attempts = listAttempts(topicData, segment);
+  const matchedItemId = useSelection(selection => selection.matchedItemId);
+  const visibleAttempts = attempts.filter(
+    ({ id }, index) => index < visibleCount || id === matchedItemId,
+  );
 
   function startHandsFree(clip: PlayableClip): void {
     navigation.navigate('HandsFree', {
@@ -86,11 +90,11 @@ export function SegmentDetails({
               />
             ),
         )}
-        {attempts.slice(0, visibleCount).map(attempt => (
+        {visibleAttempts.map(attempt => (
           <AttemptRow key={attempt.id} attempt={attempt} />
         ))}
       </RowGroup>
-      {attempts.length > visibleCount && (
+      {attempts.length > visibleAttempts.length && (
         <Button
           label="Show earlier attempts"
           size="small"

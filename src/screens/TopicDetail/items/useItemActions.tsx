@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
@@ -9,6 +10,10 @@ import { useServices } from '../../../hooks/useServices';
 import { deleteRecords } from '../../../services/deletion';
 import { describeError } from '../../../services/errors';
 import { exportRecording } from '../../../services/exporting';
+import {
+  readsOtherText,
+  regenerateExemplar,
+} from '../../../services/generation';
 import { moveItem, renameItem, toggleItemStar } from '../../../services/items';
 import { requireTopicData } from '../../../services/newItems';
 import { trimWithUndo } from '../../../services/trim/trimRecording';
@@ -16,7 +21,7 @@ import { getItemName, isExemplar, listTakes } from '../../../storage/queries';
 import type { EncodableFormat } from '../../../types/audio';
 import { findInputError, NameSchema } from '../../../types/inputs';
 import type { AudioItem } from '../../../types/library';
-import type { Recording } from '../../../types/records';
+import type { Exemplar, Recording } from '../../../types/records';
 import { useOverlays } from '../../../ui/overlays';
 import { useDialogs, type MenuAction } from '../../../ui/useDialogs';
 
@@ -96,6 +101,21 @@ export function useItemActions(item: AudioItem): ItemActions {
     ];
   }
 
+  function listExemplarActions(exemplar: Exemplar): MenuAction[] {
+    const library = services.store.getLibrary();
+    const { topic } = requireTopicData(library, exemplar.topicId);
+    const regenerate = {
+      title: 'Regenerate from the topic text',
+      icon: RefreshCw,
+      onPress: () =>
+        runAction(
+          regenerateExemplar(services, exemplar, topic.text),
+          'Could not regenerate',
+        ),
+    };
+    return readsOtherText(exemplar, topic) ? [regenerate] : [];
+  }
+
   return {
     confirmDelete,
     toggleStar: () => runAction(toggleItemStar(services, item)),
@@ -134,7 +154,9 @@ export function useItemActions(item: AudioItem): ItemActions {
             icon: Tag,
             onPress: () => openOverlay(<TagPickerSheet item={item} />),
           },
-          ...(isExemplar(item) ? [] : listRecordingActions(item)),
+          ...(isExemplar(item)
+            ? listExemplarActions(item)
+            : listRecordingActions(item)),
           {
             title: 'Delete',
             icon: Trash2,

@@ -1,6 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { openTopic } from '../../../../test/support/openTopic';
+import {
+  createAudioBytes,
+  createSpeechSamples,
+} from '../../../../test/fixtures/audio';
+import {
+  getLastTrack,
+  openTopic,
+  recordFor,
+} from '../../../../test/support/openTopic';
 import {
   advanceTime,
   performAction,
@@ -106,4 +114,30 @@ describe('scenario 17: with a screen reader on during capture', () => {
     await screen.findByText('Install an English voice in system settings');
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
+});
+
+test('Play starts the new take, not the one that the recording paused', async () => {
+  const devices = await openTopic(addTake);
+  await press('Play');
+  await advanceTime(devices, 300);
+  await recordFor(devices, 2500);
+  await press('Play');
+  expect(getLastTrack(devices)).toMatchObject({ startMs: 0, endMs: 2500 });
+});
+
+test('Cancel skips the files whose import has not started', async () => {
+  const { filePicker, decoder, timer } = await openTopic();
+  const { getDurationMs } = decoder;
+  decoder.getDurationMs = async path => {
+    await new Promise<void>(resolve => timer.startTimeout(resolve, 100));
+    return getDurationMs(path);
+  };
+  const bytes = createAudioBytes(createSpeechSamples(1000), 'wav');
+  filePicker.queueFiles(['A.wav', 'B.wav'].map(name => ({ name, bytes })));
+
+  await press('Import');
+  await press('Cancel');
+  await act(() => timer.advanceTime(1000));
+
+  expect(await screen.findByText('Imported 1 of 2 files')).toBeOnTheScreen();
 });
