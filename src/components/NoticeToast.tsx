@@ -16,8 +16,8 @@ import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 
 const DISPLAY_DURATIONS_MS = { info: 3500, error: 6000 };
-/** Clears the tab bar, the player bar and the floating button, and leaves the practice text readable. */
-const DOCK_CLEARANCE = 190;
+/** Clears the tab bar, the player bar and the word selection bar, and leaves the practice text readable. */
+const DOCK_CLEARANCE = 244;
 
 function NoticeView({ kind, message, action }: Notice): ReactElement {
   const backgroundColor = useColors().capsule;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { listBackups } from '../../services/backup/keptBackups';
 import { sumBytes } from '../../services/storageUsage';
@@ -26,6 +26,16 @@ export function useDiskUsage(): DiskUsage & { refreshDiskUsage(): void } {
     );
   }, [services]);
   useFocusEffect(refreshDiskUsage);
+  // An automatic backup may finish while the screen is open.
+  useEffect(
+    () =>
+      services.backup.state.subscribe(({ revision }, previous) => {
+        if (revision !== previous.revision) {
+          refreshDiskUsage();
+        }
+      }),
+    [services, refreshDiskUsage],
+  );
 
   return { ...diskUsage, refreshDiskUsage };
 }

@@ -139,10 +139,15 @@ export function TopicEditorScreen({
           label="Title"
           placeholder="Title"
           variant="title"
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
           autoFocus={!topicId}
           value={input.title}
           errorMessage={findVisibleError('title')}
-          onChangeText={title => changeInput({ title })}
+          onChangeText={title =>
+            changeInput({ title: title.replace(/\s*\n\s*/g, ' ') })
+          }
         />
         <SectionLabel
           title="Practice text"

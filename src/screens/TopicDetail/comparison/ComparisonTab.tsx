@@ -1,6 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../design/tokens';
 import { useLibrary } from '../../../hooks/useLibrary';
 import { useServices } from '../../../hooks/useServices';
@@ -81,15 +81,21 @@ export function ComparisonTab({
             <ComparisonOptions trailing={handsFreeButton} />
           </>
         ) : (
-          <EmptyState
-            icon={ArrowRightLeft}
-            title="Add a recording and an exemplar to compare."
-            message={
-              exemplar && 'Tap the red button, and hear both when you stop.'
-            }
-          >
-            {exemplar ? handsFreeButton : <QuickExemplarButton topic={topic} />}
-          </EmptyState>
+          <View style={styles.empty}>
+            <EmptyState
+              icon={ArrowRightLeft}
+              title="Add a recording and an exemplar to compare."
+              message={
+                exemplar && 'Tap the red button, and hear both when you stop.'
+              }
+            >
+              {exemplar ? (
+                handsFreeButton
+              ) : (
+                <QuickExemplarButton topic={topic} />
+              )}
+            </EmptyState>
+          </View>
         )}
       </ScrollView>
     </TabLayout>
@@ -104,4 +110,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  empty: { flexGrow: 1, marginHorizontal: -spacing.page },
 });
