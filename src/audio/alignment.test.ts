@@ -87,6 +87,19 @@ it('ignores reference audio outside the given words', async () => {
   );
 });
 
+it('excludes from the words a sound that the reference timings exclude', async () => {
+  const { samples, words } = synthesizeSpeech([
+    ...SCRIPT.slice(0, 2),
+    { text: 'a', durationMs: 400 },
+    ...SCRIPT.slice(2),
+  ]);
+  const timedWords = words.filter(({ text }) => text !== 'a');
+  expectWords(
+    await alignWords({ samples, words: timedWords }, samples),
+    timedWords,
+  );
+});
+
 it('stays aligned through a passage that is several times longer than the band', async () => {
   const texts = fc
     .sample(

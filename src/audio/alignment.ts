@@ -7,12 +7,12 @@ import { createScheduler, type Scheduler } from './scheduler';
 import { extractSpeechFrames, type SpeechFrame } from './speechFeatures';
 
 /** Limits on the mean path cost per frame of speech. Between them the match is approximate. */
-const MAX_ALIGNED_COST = 0.595;
-const MIN_MISMATCH_COST = 0.65;
+const MAX_ALIGNED_COST = 0.645;
+const MIN_MISMATCH_COST = 0.7;
 
 /** The mean cost of a word or two varies widely, so a mismatch needs more evidence. */
 const MAX_SHORT_REFERENCE_MS = 1000;
-const MIN_SHORT_MISMATCH_COST = 0.75;
+const MIN_SHORT_MISMATCH_COST = 0.8;
 
 /** Audio kept around the reference words, from which their noise floor is estimated. */
 const REFERENCE_MARGIN_MS = 200;
@@ -32,6 +32,13 @@ export interface WordAlignment {
   matchQuality: MatchQuality;
 }
 
+interface ReferenceFrames {
+  /** At least one frame for each word, even for a word of no duration. */
+  words: SpeechFrame[][];
+  /** The frames before each word, and then those after the last. */
+  gaps: SpeechFrame[][];
+}
+
 /**
  * Finds the reference's words in another recording of the same text. The words
  * may cover only a part of the reference's samples. Returns null when either
@@ -45,14 +52,19 @@ export async function alignWords(
     return null;
   }
   const scheduler = createScheduler();
-  const referenceWords = await extractWordFrames(reference, scheduler);
+  const referenceFrames = await extractReferenceFrames(reference, scheduler);
   const frames =
-    referenceWords && (await extractSpeechFrames(recordingSamples, scheduler));
-  if (!referenceWords || !frames) {
+    referenceFrames && (await extractSpeechFrames(recordingSamples, scheduler));
+  if (!referenceFrames || !frames) {
     return null;
   }
   const durationMs = convertSamplesToMs(recordingSamples.length);
-  const path = await findAlignmentPath(referenceWords, frames, scheduler);
+  const path = await findAlignmentPath(
+    referenceFrames.words,
+    frames,
+    scheduler,
+    referenceFrames.gaps,
+  );
   if (!path) {
     return {
       words: spreadWordsEvenly(reference.words, durationMs),
@@ -73,11 +85,10 @@ function hasUsableWords({ samples, words }: WordReference): boolean {
   );
 }
 
-/** Returns the frames of each word: at least one, even for a word of no duration. */
-async function extractWordFrames(
+async function extractReferenceFrames(
   { samples, words }: WordReference,
   scheduler: Scheduler,
-): Promise<SpeechFrame[][] | null> {
+): Promise<ReferenceFrames | null> {
   const startFrame = Math.max(
     0,
     convertMsToFrames(words[0].startMs - REFERENCE_MARGIN_MS),
@@ -95,14 +106,20 @@ async function extractWordFrames(
   if (!frames) {
     return null;
   }
-  return words.map(({ startMs, endMs }) => {
+  const ranges = words.map(({ startMs, endMs }) => {
     const start = Math.min(
       Math.max(0, convertMsToFrames(startMs) - firstFrame),
       frames.length - 1,
     );
     const end = Math.max(start + 1, convertMsToFrames(endMs) - firstFrame);
-    return frames.slice(start, end);
+    return { start, end };
   });
+  return {
+    words: ranges.map(({ start, end }) => frames.slice(start, end)),
+    gaps: [0, ...ranges.map(({ end }) => end)].map((start, index) =>
+      frames.slice(start, ranges[index]?.start),
+    ),
+  };
 }
 
 function convertMsToFrames(timeMs: number): number {

@@ -13,6 +13,12 @@ const PAUSE_ENTRY_COST = 0.8;
 const SILENT_PAUSE_COST = 0.1;
 const LOUD_PAUSE_COST = 1.2;
 
+/** Added to the distance from a frame of the reference's gap, so that only a close match beats a word. */
+const GAP_MATCH_COST = 0.45;
+
+/** Bounds the work of a pause: 1 s of the sound in its gap. */
+const MAX_GAP_FRAME_COUNT = 50;
+
 /** A path this much costlier than the best leaves the band. It allows for a skipped sentence. */
 const BEAM_COST = 120;
 
@@ -24,6 +30,8 @@ interface State {
   /** null for a pause. */
   wordIndex: number | null;
   features: number[] | null;
+  /** For a pause, the audible frames that the reference has there, such as a breath. */
+  gapFrames?: SpeechFrame[];
   /** Element n is the cost of arriving from the state n positions earlier. */
   stepCosts: number[];
 }
@@ -49,14 +57,16 @@ export interface PathPoint {
 /**
  * Assigns each recording frame to a reference word or a pause, by a banded
  * Viterbi search that visits every word in order. Returns null when the
- * recording is too short to hold the words.
+ * recording is too short to hold the words. referenceGaps holds the frames
+ * before each word, and then those after the last.
  */
 export async function findAlignmentPath(
   referenceWords: SpeechFrame[][],
   frames: SpeechFrame[],
   scheduler: Scheduler,
+  referenceGaps: SpeechFrame[][] = [],
 ): Promise<PathPoint[] | null> {
-  const states = await createStates(referenceWords, scheduler);
+  const states = await createStates(referenceWords, referenceGaps, scheduler);
   const firstViableStates = listFirstViableStates(states);
   if (firstViableStates.length > frames.length + 1) {
     return null;
@@ -97,9 +107,10 @@ export async function findAlignmentPath(
 
 async function createStates(
   referenceWords: SpeechFrame[][],
+  referenceGaps: SpeechFrame[][],
   scheduler: Scheduler,
 ): Promise<State[]> {
-  const states: State[] = [{ wordIndex: null, features: null, stepCosts: [0] }];
+  const states = [createPauseState([], referenceGaps[0])];
   await scheduler.forEachIndex(referenceWords.length, wordIndex => {
     const wordFrames = referenceWords[wordIndex];
     const previousWordLength = referenceWords[wordIndex - 1]?.length ?? 0;
@@ -110,13 +121,23 @@ async function createStates(
     const entryCosts = ADVANCE_COSTS.slice(1, wordFrames.length + 1).map(
       cost => cost + PAUSE_ENTRY_COST,
     );
-    states.push({
-      wordIndex: null,
-      features: null,
-      stepCosts: [0, ...entryCosts],
-    });
+    states.push(createPauseState(entryCosts, referenceGaps[wordIndex + 1]));
   });
   return states;
+}
+
+function createPauseState(
+  entryCosts: number[],
+  gap: SpeechFrame[] = [],
+): State {
+  return {
+    wordIndex: null,
+    features: null,
+    gapFrames: gap
+      .filter(({ loudness }) => loudness > 0)
+      .slice(0, MAX_GAP_FRAME_COUNT),
+    stepCosts: [0, ...entryCosts],
+  };
 }
 
 /** The steps into the frame at `offset` of a word. None skips the whole previous word. */
@@ -149,8 +170,18 @@ function listFirstViableStates(states: State[]): number[] {
 function getFrameCost(state: State, frame: SpeechFrame): number {
   return state.features
     ? 1 - computeDotProduct(state.features, frame.features)
-    : SILENT_PAUSE_COST +
-        frame.loudness * (LOUD_PAUSE_COST - SILENT_PAUSE_COST);
+    : getPauseCost(state, frame);
+}
+
+/** Sound that the reference's timings exclude from its words must not lengthen a word of the recording. */
+function getPauseCost({ gapFrames = [] }: State, frame: SpeechFrame): number {
+  return Math.min(
+    SILENT_PAUSE_COST + frame.loudness * (LOUD_PAUSE_COST - SILENT_PAUSE_COST),
+    ...gapFrames.map(
+      ({ features }) =>
+        GAP_MATCH_COST + 1 - computeDotProduct(features, frame.features),
+    ),
+  );
 }
 
 /** Extends the paths of `previous` by one frame, into the states from firstState on. */

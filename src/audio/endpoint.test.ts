@@ -89,6 +89,13 @@ it.each([
   expectEndAfter(detectStates(samples).ended, PHRASE_MS);
 });
 
+it('ends within 1.5 s of an utterance that is faster than the exemplar', () => {
+  expectEndAfter(
+    detectStates(padWithSilence(phrase, 0, 3000), 1.7 * PHRASE_MS).ended,
+    PHRASE_MS,
+  );
+});
+
 it('survives a 1 s hesitation after the expected length', () => {
   expectEndAfter(detectStates(joinPhrases(1000)).ended, 2 * PHRASE_MS + 1000);
 });

@@ -15,7 +15,7 @@ const END_SILENCE_MS = 1250;
 const HESITATION_SILENCE_MS = 2500;
 
 /** A fluent learner can be this much quicker than the exemplar. */
-const MIN_DURATION_RATIO = 0.9;
+const MIN_DURATION_RATIO = 0.8;
 
 /** The exemplar's silent ends and outer consonants, which the span of the vowels lacks. */
 const UNVOICED_EDGES_MS = 700;

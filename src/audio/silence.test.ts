@@ -59,6 +59,19 @@ describe('findSpeechRange', () => {
     });
   });
 
+  it('drops faint clicks that follow the speech', () => {
+    const click = padWithSilence(createNoise(10, -48), 140, 0);
+    const samples = concatenateArrays([
+      speech,
+      ...Array(6).fill(click),
+      createSilence(1000),
+    ]);
+    expect(findSpeechRange(samples, THRESHOLD_DB)).toEqual({
+      startMs: 0,
+      endMs: matchTime(100 + SPEECH_MS),
+    });
+  });
+
   it('keeps noise that is above thresholdDb', () => {
     const samples = addNoise(padWithSilence(speech, 1000, 1000), -42);
     expect(findSpeechRange(samples, THRESHOLD_DB)).toEqual({

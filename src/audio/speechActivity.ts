@@ -99,7 +99,10 @@ export function findSpeechFrames(
       Math.abs(frame - edge) * frameMs <= MAX_GAP_MS;
       frame += direction
     ) {
-      if (levelsDb[frame] > weakThresholdDb) {
+      // A single frame is a click, and a series of clicks would extend the edge indefinitely.
+      if (
+        Math.min(levelsDb[frame], levelsDb[frame - direction]) > weakThresholdDb
+      ) {
         edge = frame;
       }
     }

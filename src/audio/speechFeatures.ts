@@ -16,6 +16,9 @@ const CEPSTRUM_LENGTH = 10;
 /** Order n has weight 1 / (1 + n × this), since fine detail describes the speaker more than the sound. */
 const WEIGHT_DECAY_PER_ORDER = 0.3;
 
+/** Order 0 is the energy, which follows stress and rhythm, where a learner differs most. */
+const ENERGY_WEIGHT = 0.6;
+
 /** Spectral change depends less on the speaker than the spectrum does. */
 const DELTA_WEIGHT = 1.4;
 
@@ -46,8 +49,8 @@ const DCT_BASIS = Array.from({ length: CEPSTRUM_LENGTH }, (_row, order) =>
   ),
 );
 
-const CEPSTRUM_WEIGHTS = DCT_BASIS.map(
-  (_, order) => 1 / (1 + order * WEIGHT_DECAY_PER_ORDER),
+const CEPSTRUM_WEIGHTS = DCT_BASIS.map((_, order) =>
+  order === 0 ? ENERGY_WEIGHT : 1 / (1 + order * WEIGHT_DECAY_PER_ORDER),
 );
 const FEATURE_WEIGHTS = [
   ...CEPSTRUM_WEIGHTS,
