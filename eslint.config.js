@@ -9,7 +9,7 @@ const LAYERS = [
   ['hooks'],
   ['services'],
   ['storage'],
-  ['audio', 'text'],
+  ['audio', 'text', 'cache'],
   ['types'],
 ];
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { createSilence } from '../../test/fixtures/audio';
 import {
   addNoise,
   applyGain,
   createNoise,
-  createSilence,
   padWithSilence,
   synthesizeSpeech,
   type SyntheticWord,
@@ -31,7 +31,7 @@ function expectWords(
   expect(Math.max(...errorsMs)).toBeLessThanOrEqual(60);
 }
 
-it('finds the words at any pace, pitch, gain and pause length', async () => {
+test('finds the words at any pace, pitch, gain and pause length', async () => {
   const deliveries = fc.array(
     fc.record({
       durationMs: fc.integer({ min: 260, max: 600 }),
@@ -65,7 +65,7 @@ it('finds the words at any pace, pitch, gain and pause length', async () => {
   );
 });
 
-it('finds a one-word clip in an attempt with seconds of silence around it', async () => {
+test('finds a one-word clip in an attempt with seconds of silence around it', async () => {
   const clip = synthesizeSpeech([{ text: 'sai', durationMs: 500 }]);
   const attempt = synthesizeSpeech([
     { text: 'sai', durationMs: 650, pitchHz: [200, 180], pauseBeforeMs: 3000 },
@@ -78,7 +78,7 @@ it('finds a one-word clip in an attempt with seconds of silence around it', asyn
   expect(alignment?.matchQuality).toBe('aligned');
 });
 
-it('ignores reference audio outside the given words', async () => {
+test('ignores reference audio outside the given words', async () => {
   const take = synthesizeSpeech(SCRIPT.slice(2));
   const excerpt = { ...reference, words: reference.words.slice(2) };
   expectWords(
@@ -87,7 +87,7 @@ it('ignores reference audio outside the given words', async () => {
   );
 });
 
-it('excludes from the words a sound that the reference timings exclude', async () => {
+test('excludes from the words a sound that the reference timings exclude', async () => {
   const { samples, words } = synthesizeSpeech([
     ...SCRIPT.slice(0, 2),
     { text: 'a', durationMs: 400 },
@@ -100,7 +100,7 @@ it('excludes from the words a sound that the reference timings exclude', async (
   );
 });
 
-it('stays aligned through a passage that is several times longer than the band', async () => {
+test('stays aligned through a passage that is several times longer than the band', async () => {
   const texts = fc
     .sample(
       fc.shuffledSubarray([...'aeious'], { minLength: 3, maxLength: 3 }),
@@ -120,7 +120,7 @@ it('stays aligned through a passage that is several times longer than the band',
   expectWords(await alignWords(passage, take.samples), take.words);
 });
 
-it('reports a mismatch for other words', async () => {
+test('reports a mismatch for other words', async () => {
   const other = synthesizeSpeech(
     ['uo', 'i', 'ssa', 'o'].map(text => ({ text })),
   );
@@ -131,14 +131,14 @@ it('reports a mismatch for other words', async () => {
   expect(alignment?.matchQuality).toBe('mismatch');
 });
 
-it('reports a mismatch for a recording that is too short to hold the words', async () => {
+test('reports a mismatch for a recording that is too short to hold the words', async () => {
   const { samples } = synthesizeSpeech([{ text: 'sai' }]);
   const alignment = await alignWords(reference, samples);
   expect(alignment?.matchQuality).toBe('mismatch');
   expect(alignment?.words).toHaveLength(TEXTS.length);
 });
 
-it.each([
+test.each([
   ['no samples', createSilence(0)],
   ['digital silence', createSilence(2000)],
   ['steady noise', createNoise(2000, -40)],
@@ -147,7 +147,7 @@ it.each([
   expect(await alignWords(reference, samples)).toBeNull();
 });
 
-it.each([
+test.each([
   ['no words', { words: [] }],
   ['no samples', { samples: createSilence(0) }],
   ['silent samples', { samples: createSilence(2000) }],
@@ -158,13 +158,13 @@ it.each([
   ).toBeNull();
 });
 
-it('tolerates samples that are not finite', async () => {
+test('tolerates samples that are not finite', async () => {
   const samples = reference.samples.slice();
   samples.set([NaN, Infinity, -1e30], 9000);
   expectWords(await alignWords(reference, samples), reference.words);
 });
 
-it('returns null or ordered words inside the recording for any word timings', async () => {
+test('returns null or ordered words inside the recording for any word timings', async () => {
   const timeMs = fc.integer({ min: -500, max: 2500 });
   await fc.assert(
     fc.asyncProperty(

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { createSilence } from '../../test/fixtures/audio';
 import {
   addNoise,
   applyGain,
   createNoise,
-  createSilence,
   padWithSilence,
   synthesizeSpeech,
 } from '../../test/fixtures/syntheticSpeech';
@@ -54,7 +54,7 @@ function joinPhrases(pauseMs: number): Float32Array {
   );
 }
 
-it('ends within 1.5 s of the speech at any buffer size, start time and noise level', () => {
+test('ends within 1.5 s of the speech at any buffer size, start time and noise level', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 100, max: 2000 }),
@@ -78,7 +78,7 @@ it('ends within 1.5 s of the speech at any buffer size, start time and noise lev
   );
 });
 
-it.each([
+test.each([
   [
     'starts in the first buffer',
     addNoise(padWithSilence(phrase, 0, 2000), -40),
@@ -89,25 +89,25 @@ it.each([
   expectEndAfter(detectStates(samples).ended, PHRASE_MS);
 });
 
-it('ends within 1.5 s of an utterance that is faster than the exemplar', () => {
+test('ends within 1.5 s of an utterance that is faster than the exemplar', () => {
   expectEndAfter(
     detectStates(padWithSilence(phrase, 0, 3000), 1.7 * PHRASE_MS).ended,
     PHRASE_MS,
   );
 });
 
-it('survives a 1 s hesitation after the expected length', () => {
+test('survives a 1 s hesitation after the expected length', () => {
   expectEndAfter(detectStates(joinPhrases(1000)).ended, 2 * PHRASE_MS + 1000);
 });
 
-it('survives a 2 s hesitation while much of the text remains', () => {
+test('survives a 2 s hesitation while much of the text remains', () => {
   expectEndAfter(
     detectStates(joinPhrases(2000), 2 * PHRASE_MS).ended,
     2 * PHRASE_MS + 2000,
   );
 });
 
-it('ends an abandoned utterance within 3 s', () => {
+test('ends an abandoned utterance within 3 s', () => {
   expectEndAfter(
     detectStates(padWithSilence(phrase, 0, 4000), 6000).ended,
     PHRASE_MS,
@@ -115,7 +115,7 @@ it('ends an abandoned utterance within 3 s', () => {
   );
 });
 
-it('does not end during speech that is longer than the history', () => {
+test('does not end during speech that is longer than the history', () => {
   const passage = concatenateArrays(Array(10).fill(phrase));
   const samples = addNoise(padWithSilence(passage, 0, 3000), -45);
   expectEndAfter(
@@ -125,7 +125,7 @@ it('does not end during speech that is longer than the history', () => {
   );
 });
 
-it.each([
+test.each([
   ['digital silence', createSilence(4000)],
   ['steady noise', createNoise(4000, -30)],
   ['noise after startup zeros', padWithSilence(createNoise(4000, -40), 500, 0)],
@@ -138,7 +138,7 @@ it.each([
   expect(Object.keys(detectStates(samples))).toEqual(['waiting']);
 });
 
-it('stays ended when speech resumes', () => {
+test('stays ended when speech resumes', () => {
   const detector = createEndpointDetector({ expectedSpeechMs: PHRASE_MS });
   detector.pushSamples(padWithSilence(phrase, 0, 2000));
   expect(detector.pushSamples(phrase)).toBe('ended');

@@ -16,7 +16,7 @@ function getContour(speech: PitchedSpeech) {
   return compareIntonation(speech, speech)[0].takeSemitones;
 }
 
-it('gives both speakers one point per 20 ms of the exemplar word', () => {
+test('gives both speakers one point per 20 ms of the exemplar word', () => {
   expect(
     compareIntonation(createSpeech([100, 20]), createSpeech([220, 55])),
   ).toEqual([
@@ -30,7 +30,7 @@ it('gives both speakers one point per 20 ms of the exemplar word', () => {
   ]);
 });
 
-it('measures semitones from the median, with null where unvoiced', () => {
+test('measures semitones from the median, with null where unvoiced', () => {
   const contour = getContour(createSpeech([100, 20], [0, 10], [150, 10]));
   expect([contour[0], contour[12], contour[19]]).toEqual([
     0,
@@ -39,16 +39,16 @@ it('measures semitones from the median, with null where unvoiced', () => {
   ]);
 });
 
-it.each([50, 200])('removes an octave error at %d Hz', errorHz => {
+test.each([50, 200])('removes an octave error at %d Hz', errorHz => {
   const contour = getContour(createSpeech([100, 20], [errorHz, 6], [100, 20]));
   expect(new Set(contour)).toEqual(new Set([0, null]));
 });
 
-it('returns only null for a speaker with no voiced frame', () => {
+test('returns only null for a speaker with no voiced frame', () => {
   expect(new Set(getContour(createSpeech([0, 20])))).toEqual(new Set([null]));
 });
 
-it('returns no isolated or non-finite point for any track', () => {
+test('returns no isolated or non-finite point for any track', () => {
   const run = fc.tuple(
     fc.oneof(fc.constant(0), fc.integer({ min: 60, max: 600 })),
     fc.integer({ min: 1, max: 12 }),
@@ -70,7 +70,7 @@ it('returns no isolated or non-finite point for any track', () => {
   );
 });
 
-it('throws when the word counts differ', () => {
+test('throws when the word counts differ', () => {
   const speech = createSpeech([100, 20]);
   expect(() => compareIntonation(speech, { ...speech, words: [] })).toThrow(
     'take.words.length (0) must equal exemplar.words.length (1)',

@@ -1,19 +1,17 @@
 import fc from 'fast-check';
-import {
-  createNoise,
-  createSilence,
-} from '../../test/fixtures/syntheticSpeech';
+import { createSilence } from '../../test/fixtures/audio';
+import { createNoise } from '../../test/fixtures/syntheticSpeech';
 import { concatenateArrays } from './arrays';
 import { createFilter } from './filters';
 import { createLevelMeter, measureFrameLevels, MIN_LEVEL_DB } from './levels';
 
 describe('measureFrameLevels', () => {
-  it('returns the RMS level of each frame, including a partial last frame', () => {
+  test('returns the RMS level of each frame, including a partial last frame', () => {
     const samples = new Float32Array(200).fill(1).fill(0.1, 160);
     expect([...measureFrameLevels(samples)]).toEqual([0, expect.closeTo(-20)]);
   });
 
-  it('returns a finite level for digital silence', () => {
+  test('returns a finite level for digital silence', () => {
     expect([...measureFrameLevels(createSilence(10))]).toEqual([MIN_LEVEL_DB]);
   });
 });
@@ -23,7 +21,7 @@ describe('createLevelMeter', () => {
   const createMeter = () =>
     createLevelMeter([createFilter('highPass', 200, 16000)]);
 
-  it('returns the same levels wherever the stream is split', () => {
+  test('returns the same levels wherever the stream is split', () => {
     const expectedLevelsDb = createMeter().pushSamples(samples);
     fc.assert(
       fc.property(fc.nat(samples.length), splitIndex => {
@@ -38,13 +36,13 @@ describe('createLevelMeter', () => {
     );
   });
 
-  it('leaves the input buffer unmodified', () => {
+  test('leaves the input buffer unmodified', () => {
     const buffer = samples.slice();
     createMeter().pushSamples(buffer);
     expect(buffer).toEqual(samples);
   });
 
-  it('recovers from a NaN sample', () => {
+  test('recovers from a NaN sample', () => {
     const levelsDb = createMeter().pushSamples(samples.slice().fill(NaN, 5, 6));
     expect(levelsDb[1]).toBeGreaterThan(-35);
   });

@@ -39,7 +39,7 @@ async function runComparison(
   );
 }
 
-it.each([0, -20, 6])('returns null for a copy at %d dB', async gainDb => {
+test.each([0, -20, 6])('returns null for a copy at %d dB', async gainDb => {
   const exemplar = synthesizeSentence(FALL, 3);
   expect(
     await runComparison(exemplar, {
@@ -48,7 +48,7 @@ it.each([0, -20, 6])('returns null for a copy at %d dB', async gainDb => {
   ).toBeNull();
 });
 
-it.each([
+test.each([
   ['rise', FALL, RISE],
   ['fall', RISE, FALL],
 ])(
@@ -63,7 +63,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [
     'an extra pause',
     { pauseBeforeMs: 700 },
@@ -111,7 +111,7 @@ it.each<[string, Partial<SyntheticWord>, number | undefined]>([
   ).toBeNull();
 });
 
-it('does not report a pause where the exemplar also pauses', async () => {
+test('does not report a pause where the exemplar also pauses', async () => {
   expect(
     await runComparison(
       synthesizeSentence({ pauseBeforeMs: 300 }, 2),
@@ -120,7 +120,7 @@ it('does not report a pause where the exemplar also pauses', async () => {
   ).toBeNull();
 });
 
-it('does not report a word that is longer only by unvoiced audio', () => {
+test('does not report a word that is longer only by unvoiced audio', () => {
   const words = [0, 1000, 2000].map(startMs => ({
     text: 'it',
     exemplarRange: { startMs, endMs: startMs + 200 },
@@ -133,6 +133,6 @@ it('does not report a word that is longer only by unvoiced audio', () => {
   expect(findObservation(words)).toBeNull();
 });
 
-it('returns null for no words', () => {
+test('returns null for no words', () => {
   expect(findObservation([])).toBeNull();
 });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { createSilence } from '../../test/fixtures/audio';
 import {
   addNoise,
   applyGain,
   createNoise,
-  createSilence,
   padWithSilence,
   synthesizeVowel,
 } from '../../test/fixtures/syntheticSpeech';
@@ -21,7 +21,7 @@ function measureMaxError(
   return Math.max(...errors.subarray(3, -3));
 }
 
-it('tracks any vowel from 70 to 500 Hz at any gain within 3%', async () => {
+test('tracks any vowel from 70 to 500 Hz at any gain within 3%', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...'aeiou'),
@@ -41,14 +41,14 @@ it('tracks any vowel from 70 to 500 Hz at any gain within 3%', async () => {
   );
 });
 
-it('follows a glide over an octave in noise', async () => {
+test('follows a glide over an octave in noise', async () => {
   const samples = addNoise(synthesizeVowel('a', 600, [110, 220]), -35);
   expect(measureMaxError(await trackPitch(samples), [110, 220])).toBeLessThan(
     0.03,
   );
 });
 
-it('places frame i at i × 10 ms', async () => {
+test('places frame i at i × 10 ms', async () => {
   const pitchHz = await trackPitch(
     padWithSilence(synthesizeVowel('a', 300, [150, 150]), 500, 200),
   );
@@ -59,7 +59,7 @@ it('places frame i at i × 10 ms', async () => {
   ).toBeLessThanOrEqual(1);
 });
 
-it('tracks quiet speech after a loud click', async () => {
+test('tracks quiet speech after a loud click', async () => {
   const vowel = applyGain(synthesizeVowel('a', 1000, [150, 150]), -30);
   const pitchHz = await trackPitch(
     concatenateArrays([createNoise(10, -6), createSilence(490), vowel]),
@@ -67,14 +67,14 @@ it('tracks quiet speech after a loud click', async () => {
   expect(measureMaxError(pitchHz.subarray(50), [150, 150])).toBeLessThan(0.03);
 });
 
-it('tracks the frames after a NaN sample', async () => {
+test('tracks the frames after a NaN sample', async () => {
   const samples = synthesizeVowel('a', 500, [150, 150]).fill(NaN, 100, 101);
   expect(measureMaxError(await trackPitch(samples), [150, 150])).toBeLessThan(
     0.03,
   );
 });
 
-it.each([
+test.each([
   ['no samples', createSilence(0)],
   ['digital silence', createSilence(500)],
   ['white noise', createNoise(2000, -20)],

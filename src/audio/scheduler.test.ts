@@ -16,10 +16,10 @@ async function recordEvents(visitMs: number): Promise<(number | 'timer')[]> {
   return events;
 }
 
-it('yields to pending timers once the time slice expires', async () => {
+test('yields to pending timers once the time slice expires', async () => {
   expect(await recordEvents(10)).toEqual([0, 1, 'timer', 2]);
 });
 
-it('does not yield within a time slice', async () => {
+test('does not yield within a time slice', async () => {
   expect(await recordEvents(1)).toEqual([0, 1, 2]);
 });

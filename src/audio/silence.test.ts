@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { createSilence } from '../../test/fixtures/audio';
 import {
   addNoise,
   applyGain,
   createNoise,
-  createSilence,
   padWithSilence,
   synthesizeSpeech,
   synthesizeVowel,
@@ -25,13 +25,13 @@ function matchTime(expectedMs: number): number {
 }
 
 describe('findSpeechRange', () => {
-  it('drops 1.9 s of 2 s of leading digital silence', () => {
+  test('drops 1.9 s of 2 s of leading digital silence', () => {
     expect(
       findSpeechRange(padWithSilence(speech, 2000, 0), THRESHOLD_DB),
     ).toEqual({ startMs: 1900, endMs: 2000 + SPEECH_MS });
   });
 
-  it.each([
+  test.each([
     ['speech', speech],
     ['quiet speech', applyGain(speech, -30)],
     ['a steady vowel', synthesizeVowel('a', SPEECH_MS, [120, 120])],
@@ -42,13 +42,13 @@ describe('findSpeechRange', () => {
     });
   });
 
-  it('trims a silence of 300 ms and keeps a shorter one', () => {
+  test('trims a silence of 300 ms and keeps a shorter one', () => {
     expect(
       findSpeechRange(padWithSilence(speech, 300, 290), THRESHOLD_DB),
     ).toEqual({ startMs: 200, endMs: 590 + SPEECH_MS });
   });
 
-  it('keeps speech that is below thresholdDb', () => {
+  test('keeps speech that is below thresholdDb', () => {
     const samples = addNoise(
       applyGain(padWithSilence(speech, 1000, 1000), -30),
       -85,
@@ -59,7 +59,7 @@ describe('findSpeechRange', () => {
     });
   });
 
-  it('drops faint clicks that follow the speech', () => {
+  test('drops faint clicks that follow the speech', () => {
     const click = padWithSilence(createNoise(10, -48), 140, 0);
     const samples = concatenateArrays([
       speech,
@@ -72,7 +72,7 @@ describe('findSpeechRange', () => {
     });
   });
 
-  it('keeps noise that is above thresholdDb', () => {
+  test('keeps noise that is above thresholdDb', () => {
     const samples = addNoise(padWithSilence(speech, 1000, 1000), -42);
     expect(findSpeechRange(samples, THRESHOLD_DB)).toEqual({
       startMs: 0,
@@ -80,7 +80,7 @@ describe('findSpeechRange', () => {
     });
   });
 
-  it('keeps a pause between words', () => {
+  test('keeps a pause between words', () => {
     const samples = concatenateArrays([speech, createSilence(2000), speech]);
     expect(findSpeechRange(samples, THRESHOLD_DB)).toEqual({
       startMs: 0,
@@ -88,7 +88,7 @@ describe('findSpeechRange', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['no samples', createSilence(0)],
     ['digital silence', createSilence(1000)],
     ['quiet steady noise', createNoise(1000, -60)],
@@ -96,7 +96,7 @@ describe('findSpeechRange', () => {
     expect(findSpeechRange(samples, THRESHOLD_DB)).toBeNull();
   });
 
-  it('contains the speech at any gain, padding and threshold', () => {
+  test('contains the speech at any gain, padding and threshold', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: -40, max: 6 }),
@@ -119,7 +119,7 @@ describe('findSpeechRange', () => {
 });
 
 describe('findSpeechRangeInChunks', () => {
-  it('equals findSpeechRange for any chunk length', async () => {
+  test('equals findSpeechRange for any chunk length', async () => {
     const samples = addNoise(padWithSilence(speech, 700, 900), -70);
     function* listChunks(chunkLength: number) {
       for (let start = 0; start < samples.length; start += chunkLength) {
@@ -136,7 +136,7 @@ describe('findSpeechRangeInChunks', () => {
     );
   });
 
-  it('returns null for no chunks', async () => {
+  test('returns null for no chunks', async () => {
     expect(await findSpeechRangeInChunks([], THRESHOLD_DB)).toBeNull();
   });
 });

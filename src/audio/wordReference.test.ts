@@ -1,5 +1,5 @@
+import { createSilence } from '../../test/fixtures/audio';
 import {
-  createSilence,
   padWithSilence,
   synthesizeSpeech,
 } from '../../test/fixtures/syntheticSpeech';
@@ -12,7 +12,7 @@ function synthesizeWord(text: string) {
   return { text, samples: padWithSilence(samples, 200, 400) };
 }
 
-it('removes the padding of each word and joins the words without gaps', () => {
+test('removes the padding of each word and joins the words without gaps', () => {
   const { samples, words } = concatenateWords(
     ['sai', 'ous'].map(synthesizeWord),
   );
@@ -23,7 +23,7 @@ it('removes the padding of each word and joins the words without gaps', () => {
   expect(convertSamplesToMs(samples.length)).toBe(600);
 });
 
-it.each([0, 500])(
+test.each([0, 500])(
   'yields an alignable reference when a word is %d ms of silence',
   async silenceMs => {
     const reference = concatenateWords([

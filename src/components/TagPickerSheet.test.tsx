@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 describe('TagPickerSheet', () => {
-  it('shows a picked tag on the take', async () => {
+  test('shows a picked tag on the take', async () => {
     await press('Work');
     await press('Done');
     await screen.findByRole('button', { name: 'Options for Take 1' });
@@ -22,14 +22,14 @@ describe('TagPickerSheet', () => {
     expect(screen.getByText('Work')).toBeOnTheScreen();
   });
 
-  it('removes a tag on the second press', async () => {
+  test('removes a tag on the second press', async () => {
     await press('Work');
     await press('Work');
 
     expect(screen.getByRole('button', { name: 'Work' })).not.toBeSelected();
   });
 
-  it('selects the existing tag for a name in another case', async () => {
+  test('selects the existing tag for a name in another case', async () => {
     await press('New tag');
     await typeText('Tag name', 'WORK');
     await press('Add');
@@ -37,7 +37,7 @@ describe('TagPickerSheet', () => {
     expect(screen.getByRole('button', { name: /^work$/i })).toBeSelected();
   });
 
-  it('adds the typed name when the field loses focus', async () => {
+  test('adds the typed name when the field loses focus', async () => {
     await press('New tag');
     await typeText('Tag name', 'Vowels');
 
@@ -46,7 +46,7 @@ describe('TagPickerSheet', () => {
     expect(screen.getByRole('button', { name: 'Vowels' })).toBeSelected();
   });
 
-  it('shows why a name is too long', async () => {
+  test('shows why a name is too long', async () => {
     await press('New tag');
     await typeText('Tag name', 'x'.repeat(31));
     await press('Add');

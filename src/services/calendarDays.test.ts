@@ -6,7 +6,7 @@ declare function setTimeZone(timeZone: string): void;
 const HOUR_MS = 60 * 60 * 1000;
 
 describe('countByDay', () => {
-  it.each([
+  test.each([
     ['America/New_York', '2026-03-07T00:00-05:00', 23],
     ['America/New_York', '2026-10-31T00:00-04:00', 25],
     // These changes skip or repeat the hour next to midnight.
@@ -32,7 +32,7 @@ describe('countByDay', () => {
     },
   );
 
-  it('splits days at local midnight, not at UTC midnight', () => {
+  test('splits days at local midnight, not at UTC midnight', () => {
     setTimeZone('Asia/Kathmandu');
     const midnightMs = Date.parse('2026-04-15T00:00+05:45');
 
@@ -47,7 +47,7 @@ describe('countByDay', () => {
 });
 
 describe('formatDayIndex', () => {
-  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'returns the local date in %s',
     timeZone => {
       setTimeZone(timeZone);
@@ -57,7 +57,7 @@ describe('formatDayIndex', () => {
     },
   );
 
-  it('adds the year to a date that is a year old', () => {
+  test('adds the year to a date that is a year old', () => {
     expect(formatDayIndex(0, 365)).toBe('Jan 1, 1970');
   });
 });

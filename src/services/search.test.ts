@@ -46,7 +46,7 @@ function listMatches(query: string, searchedLibrary = library) {
 }
 
 describe('searchLibrary', () => {
-  it.each([
+  test.each([
     ['a title, ignoring case and accents', 'CAFE', [['Café']]],
     [
       'text across a line break and a curly apostrophe',
@@ -70,32 +70,32 @@ describe('searchLibrary', () => {
     expect(listMatches(query)).toEqual(expectedMatches);
   });
 
-  it('groups the matches by topic, in the order of the topics', () => {
+  test('groups the matches by topic, in the order of the topics', () => {
     expect(listMatches('warm')).toEqual([['Weather', take], ['Café']]);
   });
 
-  it.each(['', 'w', ' w ', '😀', 'ˈˌ'])(
+  test.each(['', 'w', ' w ', '😀', 'ˈˌ'])(
     'returns null for the too short query %j',
     query => {
       expect(searchLibrary(library, query)).toBeNull();
     },
   );
 
-  it.each(['try its', 'try\nits', "weather it's"])(
+  test.each(['try its', 'try\nits', "weather it's"])(
     'does not match %j across two fields',
     query => {
       expect(listMatches(query)).toEqual([]);
     },
   );
 
-  it('matches the new name of a renamed tag', () => {
+  test('matches the new name of a renamed tag', () => {
     listMatches('trip');
     const tags = [{ id: 'travel', name: 'Trips', color: 'blue' as const }];
 
     expect(listMatches('trip', { ...library, tags })).toEqual([['Café']]);
   });
 
-  it('indexes only the changed topic again', () => {
+  test('indexes only the changed topic again', () => {
     const getName = jest.fn(() => 'Take 1');
     const observedTake = Object.defineProperty(buildRecording(), 'name', {
       get: getName,
@@ -115,7 +115,7 @@ describe('searchLibrary', () => {
 });
 
 describe('locateItem', () => {
-  it.each([
+  test.each([
     ['recordings', take, take.id],
     ['exemplars', exemplar, exemplar.id],
     ['focus', attempt, attempt.id],

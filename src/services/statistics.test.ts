@@ -21,7 +21,7 @@ function buildTopicWithTakes(...timeTexts: string[]) {
 }
 
 describe('countTakesToday', () => {
-  it('counts the takes of all topics within a 23-hour local day', () => {
+  test('counts the takes of all topics within a 23-hour local day', () => {
     const library = buildLibrary(
       buildTopicWithTakes('2026-03-07T23:59', '2026-03-08T00:00'),
       buildTopicWithTakes('2026-03-08T23:59', '2026-03-09T00:00'),
@@ -31,7 +31,7 @@ describe('countTakesToday', () => {
     expect(countTakesToday(library, Date.parse('2026-03-08T12:00'))).toBe(2);
   });
 
-  it('returns 0 for the same library on the next day', () => {
+  test('returns 0 for the same library on the next day', () => {
     const library = buildLibrary(buildTopicWithTakes('2026-03-08T09:00'));
 
     expect(countTakesToday(library, Date.parse('2026-03-08T23:59'))).toBe(1);
@@ -49,7 +49,7 @@ describe('getLibraryStatistics', () => {
     buildTopicWithTakes('2026-03-08T12:00', '2026-03-08T13:00'),
   );
 
-  it.each([
+  test.each([
     [
       'continues the streak across topics and a DST change',
       '2026-03-09T00:20',
@@ -67,7 +67,7 @@ describe('getLibraryStatistics', () => {
     ).toBe(expectedDayCount);
   });
 
-  it('lists 15 weeks of daily counts that end with today', () => {
+  test('lists 15 weeks of daily counts that end with today', () => {
     const { dailyTakeCounts } = getLibraryStatistics(
       library,
       Date.parse('2026-03-10T00:20'),
@@ -76,7 +76,7 @@ describe('getLibraryStatistics', () => {
     expect(dailyTakeCounts).toEqual([...Array(99).fill(0), 1, 0, 1, 2, 1, 0]);
   });
 
-  it('counts a streak that is longer than the activity grid', () => {
+  test('counts a streak that is longer than the activity grid', () => {
     const recordings = Array.from({ length: 400 }, (_, index) =>
       buildRecording({ createdAt: new Date(2026, 2, 9 - index, 8).getTime() }),
     );
@@ -89,7 +89,7 @@ describe('getLibraryStatistics', () => {
     ).toBe(400);
   });
 
-  it('counts Focus attempts as takes', () => {
+  test('counts Focus attempts as takes', () => {
     const attempt = buildRecording({ starred: true });
     const topicData = buildTopicData({
       recordings: [attempt, buildRecording()],

@@ -43,20 +43,20 @@ async function addTaggedTopic() {
 }
 
 describe('createTag', () => {
-  it('stores the trimmed name and the color', async () => {
+  test('stores the trimmed name and the color', async () => {
     await createTag(services, { name: ' Work ', color: 'teal' });
     services = await relaunchServices(services);
 
     expect(getTags()).toMatchObject([{ name: 'Work', color: 'teal' }]);
   });
 
-  it('accepts 30 characters outside the basic plane', async () => {
+  test('accepts 30 characters outside the basic plane', async () => {
     await createTag(services, { name: '😀'.repeat(30), color: 'teal' });
 
     expect(getTags()).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ['  ', 'Enter a name'],
     ['x'.repeat(31), 'Use at most 30 characters'],
     ['CAFE\u0301', 'You already have a tag named “Café”'],
@@ -71,7 +71,7 @@ describe('createTag', () => {
 });
 
 describe('findOrCreateTag', () => {
-  it('returns one tag for concurrent calls that differ in case', async () => {
+  test('returns one tag for concurrent calls that differ in case', async () => {
     const [firstId, secondId] = await Promise.all([
       findOrCreateTag(services, 'Work'),
       findOrCreateTag(services, 'WORK'),
@@ -81,7 +81,7 @@ describe('findOrCreateTag', () => {
     expect(getTags()).toMatchObject([{ id: firstId, name: 'Work' }]);
   });
 
-  it('uses every color before repeating one', async () => {
+  test('uses every color before repeating one', async () => {
     for (const name of 'abcdefghi') {
       await findOrCreateTag(services, name);
     }
@@ -94,7 +94,7 @@ describe('findOrCreateTag', () => {
 });
 
 describe('editTag', () => {
-  it('changes the color and the case of its own name', async () => {
+  test('changes the color and the case of its own name', async () => {
     const id = await findOrCreateTag(services, 'work');
 
     await editTag(services, id, { name: 'Work', color: 'pink' });
@@ -102,7 +102,7 @@ describe('editTag', () => {
     expect(getTags()).toEqual([{ id, name: 'Work', color: 'pink' }]);
   });
 
-  it('rejects the name of another tag', async () => {
+  test('rejects the name of another tag', async () => {
     await findOrCreateTag(services, 'Work');
     const id = await findOrCreateTag(services, 'th');
 
@@ -113,7 +113,7 @@ describe('editTag', () => {
 });
 
 describe('deleteTag', () => {
-  it('removes the id from topics, takes and exemplars in one write', async () => {
+  test('removes the id from topics, takes and exemplars in one write', async () => {
     const { topicId, tagIds } = await addTaggedTopic();
     const setMany = jest.spyOn(services.devices.keyValueStore, 'setMany');
 
@@ -130,7 +130,7 @@ describe('deleteTag', () => {
     });
   });
 
-  it('keeps the reference of a topic without the tag', async () => {
+  test('keeps the reference of a topic without the tag', async () => {
     const { tagIds } = await addTaggedTopic();
     const topicId = await addTopic(services);
     const topicData = getTopicData(services, topicId);
@@ -142,7 +142,7 @@ describe('deleteTag', () => {
 });
 
 describe('listTagUsage', () => {
-  it('counts the topics, takes and exemplars of each tag', async () => {
+  test('counts the topics, takes and exemplars of each tag', async () => {
     const { tagIds } = await addTaggedTopic();
     await addTopic(services, { tagIds: [tagIds[0]] });
     await findOrCreateTag(services, 'Unused');

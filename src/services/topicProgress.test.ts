@@ -24,7 +24,7 @@ function buildTake(ageDays: number, starAgeDays?: number) {
 }
 
 describe('getTopicProgress', () => {
-  it('counts the takes of each local day in the range, across a DST change', () => {
+  test('counts the takes of each local day in the range, across a DST change', () => {
     const takes = [0, 1, 2, 2, 3, 13, 14].map(ageDays => buildTake(ageDays));
 
     const { buckets } = getTopicProgress(takes, 'twoWeeks', getTimeDaysAgo(0));
@@ -34,7 +34,7 @@ describe('getTopicProgress', () => {
     ]);
   });
 
-  it('accumulates favorites by the day of starring, including those before the range', () => {
+  test('accumulates favorites by the day of starring, including those before the range', () => {
     const takes = [buildTake(40, 30), buildTake(10, 1), buildTake(5)];
 
     const { buckets } = getTopicProgress(takes, 'twoWeeks', getTimeDaysAgo(0));
@@ -46,7 +46,7 @@ describe('getTopicProgress', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [0, 1, 14],
     [90, 1, 91],
     [91, 7, 14],
@@ -68,7 +68,7 @@ describe('getTopicProgress', () => {
     },
   );
 
-  it('counts a take dated after today as today', () => {
+  test('counts a take dated after today as today', () => {
     const { buckets } = getTopicProgress(
       [buildTake(-1, -1)],
       'all',
@@ -80,7 +80,7 @@ describe('getTopicProgress', () => {
 });
 
 describe('findFirstAndLatestTakes', () => {
-  it('orders by creation time, not by list order', () => {
+  test('orders by creation time, not by list order', () => {
     const [middle, first, latest] = [5, 9, 1].map(ageDays =>
       buildTake(ageDays),
     );
@@ -92,7 +92,7 @@ describe('findFirstAndLatestTakes', () => {
     ).toEqual([first, latest]);
   });
 
-  it('returns two different takes when their times are equal', () => {
+  test('returns two different takes when their times are equal', () => {
     const [latest, first] = [buildTake(1), buildTake(1)];
 
     expect(
@@ -100,7 +100,7 @@ describe('findFirstAndLatestTakes', () => {
     ).toEqual([first, latest]);
   });
 
-  it('returns null for one take and a Focus attempt', () => {
+  test('returns null for one take and a Focus attempt', () => {
     const attempt = buildTake(0);
     const topicData = buildTopicData({
       recordings: [attempt, buildTake(3)],

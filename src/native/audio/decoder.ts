@@ -5,11 +5,11 @@ import {
   type AudioBuffer,
 } from 'react-native-audio-api';
 import { v4 as createUuid } from 'uuid';
+import { createPromiseCache } from '../../cache/promiseCache';
 import { MAX_WHOLE_DECODE_MS, type TimeRange } from '../../types/audio';
 import type { AudioDecoder } from '../../types/audioDevices';
 import { fileSystem } from '../fileSystem';
 import { toFileUrl } from '../fileUrl';
-import { createPromiseCache } from './promiseCache';
 import { trimmer } from './trimmer';
 
 /** Enough for a few files at both the playback rate and the analysis rate. */
@@ -84,8 +84,6 @@ async function decodeConvertedRange(
 export function createDecoder(): AudioDecoder {
   const loadDurationMs = createPromiseCache<number>({
     maxCount: MAX_CACHED_COUNT,
-    maxBytes: Infinity,
-    getBytes: () => 0,
   });
   const loadBuffer = createPromiseCache<AudioBuffer>({
     maxCount: MAX_CACHED_COUNT,

@@ -5,7 +5,7 @@ import { dependencies } from '../../../package.json';
 describe('licenses.json, which scripts/generateLicenses.ts writes', () => {
   const listedNames = entries.map(({ name }) => name);
 
-  it('lists every third-party dependency and every notice', () => {
+  test('lists every third-party dependency and every notice', () => {
     const expectedNames = [
       ...Object.entries(dependencies)
         .filter(([, version]) => !version.startsWith('file:'))
@@ -18,7 +18,7 @@ describe('licenses.json, which scripts/generateLicenses.ts writes', () => {
     );
   });
 
-  it('has a license name and a text for every entry', () => {
+  test('has a license name and a text for every entry', () => {
     const incompleteEntries = entries.filter(
       ({ license, paragraphIndexes }) =>
         !license ||

@@ -30,13 +30,13 @@ async function searchFor(query: string, seed = seedLibrary) {
 }
 
 describe('SearchScreen', () => {
-  it('shows the hint until the query has 2 characters', async () => {
+  test('shows the hint until the query has 2 characters', async () => {
     await searchFor('w');
 
     expect(screen.getByText('Search your library')).toBeOnTheScreen();
   });
 
-  it('clears a query without results', async () => {
+  test('clears a query without results', async () => {
     await searchFor('xylophone');
     expect(screen.getByText('No results')).toBeOnTheScreen();
 
@@ -45,7 +45,7 @@ describe('SearchScreen', () => {
     expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
   });
 
-  it('highlights the match in its original spelling', async () => {
+  test('highlights the match in its original spelling', async () => {
     await searchFor('zoe');
 
     expect(screen.getAllByText('Zoë').at(-1)).toHaveStyle({
@@ -53,7 +53,7 @@ describe('SearchScreen', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['morning', /^Morning/, 'Recordings'],
     ['zoe', /^Zoë/, 'Exemplars'],
   ])(
@@ -70,7 +70,7 @@ describe('SearchScreen', () => {
     },
   );
 
-  it('expands a group with many matches on request', async () => {
+  test('expands a group with many matches on request', async () => {
     await searchFor('rather');
     expect(screen.queryByRole('button', { name: /^Morning/ })).toBeNull();
 
@@ -79,7 +79,7 @@ describe('SearchScreen', () => {
     expect(screen.getByRole('button', { name: /^Morning/ })).toBeOnTheScreen();
   });
 
-  it('mounts only the first rows when every take matches', async () => {
+  test('mounts only the first rows when every take matches', async () => {
     await searchFor('take', services => seedLargeLibrary(services, 2000));
 
     expect(screen.getByText('Found in 200 topics')).toBeOnTheScreen();

@@ -23,7 +23,7 @@ async function readStoredSettings(devices: FakeDevices) {
 }
 
 describe('SettingsScreen', () => {
-  it('stores each setting', async () => {
+  test('stores each setting', async () => {
     const devices = await openSettings();
 
     await press('wav', 'radio');
@@ -42,7 +42,7 @@ describe('SettingsScreen', () => {
     });
   });
 
-  it('keeps the previous value and reports a failed write', async () => {
+  test('keeps the previous value and reports a failed write', async () => {
     const devices = await openSettings();
     jest
       .spyOn(devices.keyValueStore, 'setMany')
@@ -56,7 +56,7 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('radio', { name: 'm4a' })).toBeChecked();
   });
 
-  it('explains how to get a voice when none is installed', async () => {
+  test('explains how to get a voice when none is installed', async () => {
     const devices = createFakeDevices();
     devices.tts.voices = [];
     await openSettings(devices);
@@ -68,13 +68,13 @@ describe('SettingsScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the version of package.json', async () => {
+  test('shows the version of package.json', async () => {
     await openSettings();
 
     expect(screen.getByText(version)).toBeOnTheScreen();
   });
 
-  it('leads to the LGPL text of FFmpeg', async () => {
+  test('leads to the LGPL text of FFmpeg', async () => {
     await openSettings();
 
     await press('Licenses');

@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 describe('TagsScreen', () => {
-  it('lists a created tag as unused', async () => {
+  test('lists a created tag as unused', async () => {
     await press('New tag');
     await typeText('Tag name', 'Travel');
     await press('Save');
@@ -27,7 +27,7 @@ describe('TagsScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps the typed name when another tag has it', async () => {
+  test('keeps the typed name when another tag has it', async () => {
     await press('New tag');
     await typeText('Tag name', 'WORK');
     await press('Save');
@@ -38,7 +38,7 @@ describe('TagsScreen', () => {
     expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('WORK');
   });
 
-  it('renames and recolors a tag without changing its usage', async () => {
+  test('renames and recolors a tag without changing its usage', async () => {
     await press('Work, 1 topic');
     await typeText('Tag name', 'Office');
     await press('pink', 'radio');
@@ -48,7 +48,7 @@ describe('TagsScreen', () => {
     expect(await screen.findByRole('radio', { name: 'pink' })).toBeChecked();
   });
 
-  it('deletes a tag after a confirmation that names its usage', async () => {
+  test('deletes a tag after a confirmation that names its usage', async () => {
     await press('Delete Work');
     expect(await screen.findByText(/^Used on 1 topic/)).toBeOnTheScreen();
 

@@ -2,6 +2,7 @@ import { alignWords } from '../../audio/alignment';
 import { compareIntonation, type WordIntonation } from '../../audio/intonation';
 import { findObservation, type Observation } from '../../audio/observation';
 import { trackPitch } from '../../audio/pitch';
+import { createPromiseCache } from '../../cache/promiseCache';
 import {
   MAX_WHOLE_DECODE_MS,
   type TimedWord,
@@ -9,7 +10,6 @@ import {
 } from '../../types/audio';
 import { decodeForAnalysis } from '../audioFiles';
 import type { ServiceContext } from '../context';
-import { createLruCache } from '../lruCache';
 import { getExcerptRange, type Excerpt } from '../playback/programs';
 
 const CACHE_CAPACITY = 40;
@@ -24,8 +24,10 @@ export type Analysis =
   | { status: 'no_speech' | 'mismatch' | 'too_long' };
 
 // Audio files never change and their paths are unique, so entries never go stale.
-const pitchCache = createLruCache<Float32Array>(CACHE_CAPACITY);
-const analysisCache = createLruCache<Analysis>(CACHE_CAPACITY);
+const loadPitch = createPromiseCache<Float32Array>({
+  maxCount: CACHE_CAPACITY,
+});
+const loadAnalysis = createPromiseCache<Analysis>({ maxCount: CACHE_CAPACITY });
 
 function getExcerptKey(excerpt: Excerpt): string {
   const { startMs, endMs } = getExcerptRange(excerpt);
@@ -70,9 +72,7 @@ function getPitch(
   excerpt: Excerpt,
   samples: Float32Array,
 ): Promise<Float32Array> {
-  return pitchCache.getOrCompute(getExcerptKey(excerpt), () =>
-    trackPitch(samples),
-  );
+  return loadPitch(getExcerptKey(excerpt), () => trackPitch(samples));
 }
 
 async function computeAnalysis(
@@ -134,7 +134,7 @@ export function analyzeComparison(
     getExcerptKey(exemplar),
     exemplarWords,
   ]);
-  return analysisCache.getOrCompute(key, () =>
+  return loadAnalysis(key, () =>
     computeAnalysis(context, take, exemplar, exemplarWords),
   );
 }

@@ -1,5 +1,6 @@
 import { alignWords } from '../../audio/alignment';
 import { concatenateWords } from '../../audio/wordReference';
+import { createPromiseCache } from '../../cache/promiseCache';
 import { splitWords } from '../../text/tokens';
 import {
   MAX_WHOLE_DECODE_MS,
@@ -10,7 +11,6 @@ import { MAX_TEXT_LENGTH } from '../../types/inputs';
 import type { AudioFile } from '../../types/library';
 import { decodeForAnalysis } from '../audioFiles';
 import type { ServiceContext } from '../context';
-import { createLruCache } from '../lruCache';
 import { withTemporaryDirectory } from '../temporaryFiles';
 import {
   NORMAL_SPEECH_RATE,
@@ -55,8 +55,12 @@ export function createTimingEstimator(
   context: ServiceContext,
 ): TimingEstimator {
   const { devices, store } = context;
-  const wordCache = createLruCache<Float32Array>(CACHED_WORD_COUNT);
-  const referenceCache = createLruCache<Reference>(CACHED_REFERENCE_COUNT);
+  const loadWordSamples = createPromiseCache<Float32Array>({
+    maxCount: CACHED_WORD_COUNT,
+  });
+  const loadReference = createPromiseCache<Reference>({
+    maxCount: CACHED_REFERENCE_COUNT,
+  });
 
   function synthesizeSamples(
     text: string,
@@ -82,7 +86,7 @@ export function createTimingEstimator(
     const wordAudio: { text: string; samples: Float32Array }[] = [];
     for (const word of splitWords(text)) {
       assertNotAborted(signal);
-      const samples = await wordCache.getOrCompute(`${voiceId} ${word}`, () =>
+      const samples = await loadWordSamples(`${voiceId} ${word}`, () =>
         synthesizeSamples(word, voiceId),
       );
       wordAudio.push({ text: word, samples });
@@ -111,9 +115,8 @@ export function createTimingEstimator(
       const voice = await resolveVoice(context, null).catch(error => {
         throw new EstimationError('no_voice', String(error));
       });
-      const reference = await referenceCache.getOrCompute(
-        `${voice.id} ${text}`,
-        () => createReference(text, voice.id, signal),
+      const reference = await loadReference(`${voice.id} ${text}`, () =>
+        createReference(text, voice.id, signal),
       );
       const samples = await decodeForAnalysis(
         context,

@@ -25,13 +25,13 @@ async function openProgress(takeCount: number) {
 }
 
 describe('ProgressPanel', () => {
-  it('shows the empty state without takes', async () => {
+  test('shows the empty state without takes', async () => {
     await openProgress(0);
 
     expect(screen.getByText('No progress yet')).toBeOnTheScreen();
   });
 
-  it('summarizes the takes of the selected range', async () => {
+  test('summarizes the takes of the selected range', async () => {
     await openProgress(3);
     expect(
       screen.getByRole('img', { name: /^1 take since/ }),
@@ -44,7 +44,7 @@ describe('ProgressPanel', () => {
     ).toBeOnTheScreen();
   });
 
-  it('plays the first take and then the latest', async () => {
+  test('plays the first take and then the latest', async () => {
     const { devices, takes } = await openProgress(3);
 
     await press('Play then and now');
@@ -57,7 +57,7 @@ describe('ProgressPanel', () => {
     ]);
   });
 
-  it('disables "Then and now" with a single take', async () => {
+  test('disables "Then and now" with a single take', async () => {
     await openProgress(1);
 
     expect(

@@ -1,7 +1,7 @@
 import { getAxisMax, getChartGeometry } from './chartGeometry';
 
 describe('getAxisMax', () => {
-  it.each([
+  test.each([
     [0, 0, 2],
     [7, 4, 8],
     [3, 41, 50],
@@ -14,7 +14,7 @@ describe('getAxisMax', () => {
 });
 
 describe('getChartGeometry', () => {
-  it('draws bars and the line on one scale, with no bar for an empty day', () => {
+  test('draws bars and the line on one scale, with no bar for an empty day', () => {
     const buckets = [
       { takeCount: 0, favoriteTotal: 0 },
       { takeCount: 4, favoriteTotal: 1 },

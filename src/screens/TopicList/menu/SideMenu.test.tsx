@@ -10,7 +10,7 @@ import { toggleItemStar } from '../../../services/items';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('SideMenu', () => {
-  it('shows the streak, the counts, the activity and the storage size', async () => {
+  test('shows the streak, the counts, the activity and the storage size', async () => {
     await renderSeededApp(async services => {
       const topicId = await addTopic(services);
       await toggleItemStar(services, await addTake(services, topicId));
@@ -32,7 +32,7 @@ describe('SideMenu', () => {
     ).toBeOnTheScreen();
   });
 
-  it('closes through its own button', async () => {
+  test('closes through its own button', async () => {
     await renderApp();
     await press('Menu');
 

@@ -1,8 +1,8 @@
 interface CacheLimits<Value> {
   maxCount: number;
   /** The two most recent values are exempt, because a comparison alternates between two files. */
-  maxBytes: number;
-  getBytes(value: Value): number;
+  maxBytes?: number;
+  getBytes?(value: Value): number;
 }
 
 const MIN_COUNT = 2;
@@ -13,17 +13,19 @@ export type PromiseCache<Value> = (
 ) => Promise<Value>;
 
 /** A least-recently-used cache. Overlapping calls share one load, and a failure is not kept. */
-export function createPromiseCache<Value>(
-  limits: CacheLimits<Value>,
-): PromiseCache<Value> {
+export function createPromiseCache<Value>({
+  maxCount,
+  maxBytes = Infinity,
+  getBytes,
+}: CacheLimits<Value>): PromiseCache<Value> {
   const entries = new Map<string, { promise: Promise<Value>; bytes: number }>();
 
   function evictEntries(): void {
     let totalBytes = 0;
     [...entries].reverse().forEach(([key, { bytes }], index) => {
       totalBytes += bytes;
-      const isTooLarge = index >= MIN_COUNT && totalBytes > limits.maxBytes;
-      if (isTooLarge || index >= limits.maxCount) {
+      const isTooLarge = index >= MIN_COUNT && totalBytes > maxBytes;
+      if (isTooLarge || index >= maxCount) {
         entries.delete(key);
       }
     });
@@ -36,7 +38,7 @@ export function createPromiseCache<Value>(
     entries.set(key, entry);
     try {
       const value = await entry.promise;
-      entry.bytes = limits.getBytes(value);
+      entry.bytes = getBytes?.(value) ?? 0;
       evictEntries();
       return value;
     } catch (error) {
