@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../design/theme';
-import { radii, spacing } from '../design/tokens';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../design/tokens';
 import { usePlayback } from '../hooks/usePlayback';
 import { useServices } from '../hooks/useServices';
 import { getPlayheadMs } from '../services/playback/playbackState';
@@ -82,7 +82,12 @@ export function AudioRow({
           </View>
         )}
         {!trailing && (
-          <AppText variant="caption" color="secondaryText" isTabular>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            isTabular
+          >
             {formatDuration(endMs - startMs)}
           </AppText>
         )}

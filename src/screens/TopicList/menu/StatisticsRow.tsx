@@ -33,7 +33,12 @@ export function StatisticsRow({
           >
             {count.toLocaleString('en-US')}
           </AppText>
-          <AppText variant="small" color="secondaryText" isCentered>
+          <AppText
+            variant="small"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="secondaryText"
+            isCentered
+          >
             {label}
           </AppText>
         </View>
