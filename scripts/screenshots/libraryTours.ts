@@ -1,9 +1,15 @@
 import {
   addTopic,
+  findControl,
+  pickFiles,
   press,
   typeText,
   waitForText,
 } from '../../test/browser/support/appDriver';
+import {
+  createAudioBytes,
+  createSpeechSamples,
+} from '../../test/fixtures/audio';
 import { openFromMenu, type Tour } from './tour';
 
 export const LIBRARY_TOURS: Tour[] = [
@@ -90,6 +96,41 @@ export const LIBRARY_TOURS: Tour[] = [
       await press(page, 'Back');
       await press(page, 'Favorites');
       await captureState('filter');
+    },
+  },
+  {
+    name: 'changes',
+    scenario: 'default',
+    async visitStates(page, captureState) {
+      await press(page, /^Weather/);
+      await press(page, 'Focus', 'tab');
+      await press(page, /^rather warm/);
+      await press(page, 'Options for Attempt 2');
+      await press(page, 'Tags');
+      await press(page, 'Work');
+      await press(page, 'Done');
+      await findControl(page, 'Hands-free').scrollIntoViewIfNeeded();
+      await captureState('tagged-attempt');
+      await press(page, 'Topic options');
+      await press(page, 'Edit topic');
+      await typeText(page, 'Practice text', "It's rather cold today");
+      await press(page, 'Save');
+      await press(page, 'Not now');
+      await press(page, 'Comparison', 'tab');
+      await captureState('outdated-exemplar');
+      await press(page, 'Exemplars', 'tab');
+      await press(page, 'Options for Samantha');
+      await captureState('exemplar-menu');
+      await press(page, 'Close');
+      await press(page, 'Recordings', 'tab');
+      const bytes = createAudioBytes(createSpeechSamples(20000), 'wav');
+      const files = Array.from({ length: 40 }, (_, index) => ({
+        name: `Lesson ${index + 1}.wav`,
+        bytes,
+      }));
+      await pickFiles(page, 'Import', files);
+      await waitForText(page, 'Importing 40 files');
+      await captureState('import-progress');
     },
   },
   {
