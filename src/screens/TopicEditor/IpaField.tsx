@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts, spacing } from '../../design/tokens';
-import { transcribeToIpa } from '../../text/ipa';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { SectionLabel } from '../../ui/SectionLabel';
@@ -24,27 +23,17 @@ export function IpaField({
   errorMessage,
 }: IpaFieldProps): ReactElement {
   const { askConfirmation } = useDialogs();
-  const [filled, setFilled] = useState({
-    ipa: '',
-    unknownWords: [] as string[],
-  });
-  const remainingWords = filled.unknownWords.filter(word =>
-    editor.ipa.includes(`[${word}]`),
-  );
 
   async function fillFromText(): Promise<void> {
-    const result = transcribeToIpa(practiceText);
-    const isTypedByUser = !['', filled.ipa, result.ipa].includes(editor.ipa);
     const canReplace =
-      !isTypedByUser ||
+      editor.ipa === '' ||
+      editor.isFilledFrom(practiceText) ||
       (await askConfirmation({
         title: 'Replace the current IPA?',
         confirmLabel: 'Replace',
       }));
     if (canReplace) {
-      setFilled(result);
-      editor.setIpa(result.ipa);
-      editor.setSelection({ start: result.ipa.length, end: result.ipa.length });
+      editor.fillFromText(practiceText);
     }
   }
 
@@ -86,10 +75,10 @@ export function IpaField({
           <IpaKeys editor={editor} />
         </View>
       )}
-      {remainingWords.length > 0 && (
+      {editor.unknownWords.length > 0 && (
         <Banner
           icon={CircleAlert}
-          message={`Not in the dictionary: ${remainingWords.join(
+          message={`Not in the dictionary: ${editor.unknownWords.join(
             ', ',
           )}. Replace the spelling in brackets with IPA.`}
         />

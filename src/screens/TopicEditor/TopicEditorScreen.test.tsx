@@ -48,6 +48,23 @@ test('fills the IPA from the practice text', async () => {
   expect(screen.getByLabelText('IPA')).toHaveDisplayValue('ɪts ˈræðɚ wɔrm');
 });
 
+test('updates filled IPA when the practice text changes', async () => {
+  await openEditor();
+  await typeText('Practice text', "It's rather warm");
+  await press('Fill from text');
+  await typeText('Practice text', "It's warm");
+  expect(screen.getByLabelText('IPA')).toHaveDisplayValue('ɪts wɔrm');
+});
+
+test('keeps edited IPA when the practice text changes', async () => {
+  await openEditor();
+  await typeText('Practice text', "It's rather warm");
+  await press('Fill from text');
+  await typeText('IPA', 'ɪts ˈrɑːðə wɔːm');
+  await typeText('Practice text', "It's warm");
+  expect(screen.getByLabelText('IPA')).toHaveDisplayValue('ɪts ˈrɑːðə wɔːm');
+});
+
 test('points out a word that the lexicon lacks', async () => {
   await openEditor();
   await typeText('Practice text', 'A warm zorblax');

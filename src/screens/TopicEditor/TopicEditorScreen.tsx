@@ -90,6 +90,13 @@ export function TopicEditorScreen({
     setInput(current => ({ ...current, ...changes }));
   }
 
+  function changeText(text: string): void {
+    changeInput({ text });
+    if (ipaEditor.isFilledFrom(input.text)) {
+      ipaEditor.fillFromText(text);
+    }
+  }
+
   function findFieldError(name: TextFieldName): string | null {
     return findInputError(TopicInputSchema.entries[name], input[name]);
   }
@@ -164,7 +171,7 @@ export function TopicEditorScreen({
           multiline
           value={input.text}
           errorMessage={findVisibleError('text')}
-          onChangeText={text => changeInput({ text })}
+          onChangeText={changeText}
           style={styles.practiceText}
         />
         <IpaField
