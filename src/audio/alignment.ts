@@ -1,42 +1,35 @@
 import type { MatchQuality, TimedWord } from '../types/audio';
 import { findAlignmentPath, type PathPoint } from './alignmentPath';
-import { concatenateArrays, getMean } from './arrays';
+import { createStates, getFrameCost, type State } from './alignmentStates';
+import { getMean } from './arrays';
+import { encodeFrames, type SpeechFrame } from './frameEncoder';
+import weights from './frameEncoderWeights.json';
 import { SPECTRUM_FRAME_MS } from './melSpectrogram';
-import { convertMsToSamples, convertSamplesToMs } from './sampleTime';
-import { createScheduler, type Scheduler } from './scheduler';
-import { extractSpeechFrames, type SpeechFrame } from './speechFeatures';
+import {
+  extractReferenceFeatures,
+  type WordReference,
+} from './referenceFeatures';
+import { convertSamplesToMs } from './sampleTime';
+import { createScheduler } from './scheduler';
+import { extractFeatureFrames } from './speechFeatures';
 
 /** Limits on the mean path cost per frame of speech. Between them the match is approximate. */
-const MAX_ALIGNED_COST = 0.645;
-const MIN_MISMATCH_COST = 0.7;
+const MAX_ALIGNED_COST = 0.47;
+const MIN_MISMATCH_COST = 0.55;
 
 /** The mean cost of a word or two varies widely, so a mismatch needs more evidence. */
 const MAX_SHORT_REFERENCE_MS = 1000;
-const MIN_SHORT_MISMATCH_COST = 0.8;
+const MIN_SHORT_MISMATCH_COST = 0.65;
 
-/** Audio kept around the reference words, from which their noise floor is estimated. */
-const REFERENCE_MARGIN_MS = 200;
-
-/** Silence added around that audio, since a one-word clip has no noise floor of its own. */
-const REFERENCE_PADDING_MS = 100;
-
-/** Speech whose word timings are known. */
-export interface WordReference {
-  samples: Float32Array;
+export interface EncodedReference {
   words: TimedWord[];
+  states: State[];
 }
 
 export interface WordAlignment {
   /** One word for each reference word, in order and not overlapping. */
   words: TimedWord[];
   matchQuality: MatchQuality;
-}
-
-interface ReferenceFrames {
-  /** At least one frame for each word, even for a word of no duration. */
-  words: SpeechFrame[][];
-  /** The frames before each word, and then those after the last. */
-  gaps: SpeechFrame[][];
 }
 
 /**
@@ -48,23 +41,45 @@ export async function alignWords(
   reference: WordReference,
   recordingSamples: Float32Array,
 ): Promise<WordAlignment | null> {
-  if (!hasUsableWords(reference)) {
-    return null;
-  }
   const scheduler = createScheduler();
-  const referenceFrames = await extractReferenceFrames(reference, scheduler);
-  const frames =
-    referenceFrames && (await extractSpeechFrames(recordingSamples, scheduler));
-  if (!referenceFrames || !frames) {
+  const encoded = await encodeReference(reference, scheduler);
+  return encoded && alignRecording(encoded, recordingSamples, scheduler);
+}
+
+/** The half of alignWords that depends only on the reference, for callers that reuse it. */
+export async function encodeReference(
+  reference: WordReference,
+  scheduler = createScheduler(),
+): Promise<EncodedReference | null> {
+  const features = await extractReferenceFeatures(reference, scheduler);
+  if (!features) {
     return null;
   }
-  const durationMs = convertSamplesToMs(recordingSamples.length);
+  const frames = await encodeFrames(weights, features.frames, scheduler);
+  return {
+    words: reference.words,
+    states: await createStates(frames, features.wordRanges, scheduler),
+  };
+}
+
+/** The other half of alignWords. Returns null when the recording has no speech. */
+export async function alignRecording(
+  reference: EncodedReference,
+  recordingSamples: Float32Array,
+  scheduler = createScheduler(),
+): Promise<WordAlignment | null> {
+  const features = await extractFeatureFrames(recordingSamples, scheduler);
+  if (!features) {
+    return null;
+  }
+  const frames = await encodeFrames(weights, features, scheduler);
   const path = await findAlignmentPath(
-    referenceFrames.words,
-    frames,
+    reference.states,
+    frames.length,
+    (state, frame) => getFrameCost(state, frames[frame]),
     scheduler,
-    referenceFrames.gaps,
   );
+  const durationMs = convertSamplesToMs(recordingSamples.length);
   if (!path) {
     return {
       words: spreadWordsEvenly(reference.words, durationMs),
@@ -77,63 +92,15 @@ export async function alignWords(
   };
 }
 
-function hasUsableWords({ samples, words }: WordReference): boolean {
-  return (
-    samples.length > 0 &&
-    words.length > 0 &&
-    words.every(({ startMs, endMs }) => Number.isFinite(startMs + endMs))
-  );
-}
-
-async function extractReferenceFrames(
-  { samples, words }: WordReference,
-  scheduler: Scheduler,
-): Promise<ReferenceFrames | null> {
-  const startFrame = Math.max(
-    0,
-    convertMsToFrames(words[0].startMs - REFERENCE_MARGIN_MS),
-  );
-  const excerpt = samples.subarray(
-    convertMsToSamples(startFrame * SPECTRUM_FRAME_MS),
-    convertMsToSamples(words[words.length - 1].endMs + REFERENCE_MARGIN_MS),
-  );
-  const padding = new Float32Array(convertMsToSamples(REFERENCE_PADDING_MS));
-  const firstFrame = startFrame - convertMsToFrames(REFERENCE_PADDING_MS);
-  const frames = await extractSpeechFrames(
-    concatenateArrays([padding, excerpt, padding]),
-    scheduler,
-  );
-  if (!frames) {
-    return null;
-  }
-  const ranges = words.map(({ startMs, endMs }) => {
-    const start = Math.min(
-      Math.max(0, convertMsToFrames(startMs) - firstFrame),
-      frames.length - 1,
-    );
-    const end = Math.max(start + 1, convertMsToFrames(endMs) - firstFrame);
-    return { start, end };
-  });
-  return {
-    words: ranges.map(({ start, end }) => frames.slice(start, end)),
-    gaps: [0, ...ranges.map(({ end }) => end)].map((start, index) =>
-      frames.slice(start, ranges[index]?.start),
-    ),
-  };
-}
-
-function convertMsToFrames(timeMs: number): number {
-  return Math.round(timeMs / SPECTRUM_FRAME_MS);
-}
-
 function readWordTimings(
   referenceWords: TimedWord[],
   path: PathPoint[],
   durationMs: number,
 ): TimedWord[] {
   const words: TimedWord[] = [];
-  path.forEach(({ wordIndex }, frame) => {
-    if (wordIndex !== null) {
+  path.forEach(({ state }, frame) => {
+    if (state.kind === 'word') {
+      const { wordIndex } = state;
       const startMs = frame * SPECTRUM_FRAME_MS;
       const endMs = Math.min(startMs + SPECTRUM_FRAME_MS, durationMs);
       words[wordIndex] ??= {
@@ -161,8 +128,7 @@ function spreadWordsEvenly(
 /** Silent pauses are left out, so that padding does not improve the match. */
 function measureMeanCost(path: PathPoint[], frames: SpeechFrame[]): number {
   const spokenPoints = path.filter(
-    ({ wordIndex }, frame) =>
-      wordIndex !== null || frames[frame].loudness > 0.5,
+    ({ state }, frame) => state.kind === 'word' || frames[frame].loudness > 0.5,
   );
   return getMean(spokenPoints.map(({ cost }) => cost));
 }

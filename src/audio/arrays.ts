@@ -22,3 +22,12 @@ export function getPercentile(
 export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
+
+export function computeDotProduct(first: number[], second: number[]): number {
+  const { length } = first;
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    sum += first[index] * second[index];
+  }
+  return sum;
+}

@@ -1,3 +1,4 @@
+import { computeDotProduct } from './arrays';
 import {
   computeMelSpectrogram,
   MEL_BAND_COUNT,
@@ -8,22 +9,26 @@ import {
   estimateLevelProfile,
   findSpeechFrames,
   getWeakThresholdDb,
+  type LevelProfile,
 } from './speechActivity';
 
-/** Energy and 9 cepstra. */
-const CEPSTRUM_LENGTH = 10;
+// The weights of the frame encoder were trained on these features. After a change, run `npm run train:encoder`.
 
-/** Order n has weight 1 / (1 + n × this), since fine detail describes the speaker more than the sound. */
-const WEIGHT_DECAY_PER_ORDER = 0.3;
+/** Energy and 12 cepstra. Higher orders describe the speaker more than the sound. */
+const CEPSTRUM_LENGTH = 13;
 
-/** Order 0 is the energy, which follows stress and rhythm, where a learner differs most. */
-const ENERGY_WEIGHT = 0.6;
-
-/** Spectral change depends less on the speaker than the spectrum does. */
-const DELTA_WEIGHT = 1.4;
+/** The cepstrum, and the level against the peak and against the noise floor. */
+export const FEATURE_COUNT = CEPSTRUM_LENGTH + 2;
 
 /** A floor under each band, so that digital silence resembles a quiet room. */
-const BAND_FLOOR_BELOW_PEAK_DB = 55;
+const BAND_FLOOR_BELOW_PEAK_DB = 60;
+
+/** A cepstrum hardly varies over one sustained sound, and dividing by less would amplify its noise. */
+const MIN_DEVIATION = 4;
+
+/** Levels further below the peak, or further above the noise floor, say nothing more about the sound. */
+const MAX_BELOW_PEAK_DB = 50;
+const MAX_ABOVE_FLOOR_DB = 30;
 
 /** Breath and reverberation are about this far below the peak, and belong to a pause. */
 const BREATH_BELOW_PEAK_DB = 32;
@@ -31,10 +36,10 @@ const BREATH_BELOW_PEAK_DB = 32;
 /** The rise above breath or noise over which loudness goes from 0 to 1. */
 const LOUDNESS_RANGE_DB = 12;
 
-export interface SpeechFrame {
-  /** A unit vector of normalized cepstra and their deltas. */
+export interface FeatureFrame {
+  /** FEATURE_COUNT values, each spread around 0 with a deviation of about 1. */
   features: number[];
-  /** From 0 for silence to 1 for certain speech. */
+  /** From 0 for silence to 1 for a sound as loud as speech. */
   loudness: number;
 }
 
@@ -49,19 +54,11 @@ const DCT_BASIS = Array.from({ length: CEPSTRUM_LENGTH }, (_row, order) =>
   ),
 );
 
-const CEPSTRUM_WEIGHTS = DCT_BASIS.map((_, order) =>
-  order === 0 ? ENERGY_WEIGHT : 1 / (1 + order * WEIGHT_DECAY_PER_ORDER),
-);
-const FEATURE_WEIGHTS = [
-  ...CEPSTRUM_WEIGHTS,
-  ...CEPSTRUM_WEIGHTS.map(weight => weight * DELTA_WEIGHT),
-];
-
-/** Describes each frame independently of gain, microphone and voice. Returns null without speech. */
-export async function extractSpeechFrames(
+/** Describes each frame independently of gain and microphone. Returns null without speech. */
+export async function extractFeatureFrames(
   samples: Float32Array,
   scheduler: Scheduler,
-): Promise<SpeechFrame[] | null> {
+): Promise<FeatureFrame[] | null> {
   const { bandPowers, levelsDb } = await computeMelSpectrogram(
     samples,
     scheduler,
@@ -78,36 +75,22 @@ export async function extractSpeechFrames(
   await scheduler.forEachIndex(levelsDb.length, frame => {
     cepstra.push(computeCepstrum(bandPowers, frame, floorPower));
   });
-  const frames: SpeechFrame[] = [];
-  await scheduler.forEachIndex(levelsDb.length, frame => {
-    const loudness = (levelsDb[frame] - pauseDb) / LOUDNESS_RANGE_DB;
-    frames.push({
-      features: [...cepstra[frame], ...computeDeltas(cepstra, frame)],
-      loudness: Math.min(1, Math.max(0, loudness)),
-    });
-  });
-
   // Statistics that included silence would depend on how much of it a recording has.
   const distributions = await measureDistributions(
-    frames.filter((_, frame) => levelsDb[frame] > silenceDb),
+    cepstra.filter((_, frame) => levelsDb[frame] > silenceDb),
     scheduler,
   );
-  await scheduler.forEachIndex(frames.length, frame => {
-    frames[frame].features = normalizeFeatures(
-      frames[frame].features,
-      distributions,
-    );
+  const frames: FeatureFrame[] = [];
+  await scheduler.forEachIndex(levelsDb.length, frame => {
+    frames.push({
+      features: [
+        ...standardizeCepstrum(cepstra[frame], distributions),
+        ...describeLevel(levelsDb[frame], profile),
+      ],
+      loudness: getClampedRatio(levelsDb[frame] - pauseDb, LOUDNESS_RANGE_DB),
+    });
   });
   return frames;
-}
-
-export function computeDotProduct(first: number[], second: number[]): number {
-  const { length } = first;
-  let sum = 0;
-  for (let index = 0; index < length; index++) {
-    sum += first[index] * second[index];
-  }
-  return sum;
 }
 
 function computeCepstrum(
@@ -124,40 +107,46 @@ function computeCepstrum(
   return DCT_BASIS.map(basis => computeDotProduct(basis, logPowers));
 }
 
-function computeDeltas(cepstra: number[][], frame: number): number[] {
-  const previous = cepstra[Math.max(frame - 1, 0)];
-  const next = cepstra[Math.min(frame + 1, cepstra.length - 1)];
-  return next.map((value, order) => value - previous[order]);
-}
-
 async function measureDistributions(
-  frames: SpeechFrame[],
+  cepstra: number[][],
   scheduler: Scheduler,
 ): Promise<Distribution[]> {
   const distributions: Distribution[] = [];
-  await scheduler.forEachIndex(FEATURE_WEIGHTS.length, dimension => {
+  await scheduler.forEachIndex(CEPSTRUM_LENGTH, order => {
     let sum = 0;
     let squareSum = 0;
-    for (const { features } of frames) {
-      sum += features[dimension];
-      squareSum += features[dimension] * features[dimension];
+    for (const cepstrum of cepstra) {
+      sum += cepstrum[order];
+      squareSum += cepstrum[order] * cepstrum[order];
     }
-    const mean = sum / frames.length;
-    // `|| 1` avoids a division by 0 for a constant dimension.
-    const deviation = Math.sqrt(squareSum / frames.length - mean * mean) || 1;
+    const mean = sum / cepstra.length;
+    const variance = squareSum / cepstra.length - mean * mean;
+    const deviation = Math.sqrt(Math.max(variance, MIN_DEVIATION ** 2));
     distributions.push({ mean, deviation });
   });
   return distributions;
 }
 
-function normalizeFeatures(
-  features: number[],
+function standardizeCepstrum(
+  cepstrum: number[],
   distributions: Distribution[],
 ): number[] {
-  const scores = features.map((value, dimension) => {
-    const { mean, deviation } = distributions[dimension];
-    return (FEATURE_WEIGHTS[dimension] * (value - mean)) / deviation;
-  });
-  const norm = Math.sqrt(computeDotProduct(scores, scores)) || 1;
-  return scores.map(score => score / norm);
+  return distributions.map(
+    ({ mean, deviation }, order) => (cepstrum[order] - mean) / deviation,
+  );
+}
+
+/** Returns two values from -1 for silence to 1 for a loud sound. */
+function describeLevel(
+  levelDb: number,
+  { peakDb, noiseFloorDb }: LevelProfile,
+): number[] {
+  return [
+    1 - 2 * getClampedRatio(peakDb - levelDb, MAX_BELOW_PEAK_DB),
+    2 * getClampedRatio(levelDb - noiseFloorDb, MAX_ABOVE_FLOOR_DB) - 1,
+  ];
+}
+
+function getClampedRatio(valueDb: number, rangeDb: number): number {
+  return Math.min(1, Math.max(0, valueDb / rangeDb));
 }

@@ -1,6 +1,6 @@
-import type { WordReference } from './alignment';
 import { concatenateArrays } from './arrays';
 import { LEVEL_FRAME_MS, measureFrameLevels, MIN_LEVEL_DB } from './levels';
+import type { WordReference } from './referenceFeatures';
 import { convertMsToSamples, convertSamplesToMs } from './sampleTime';
 import { findFramesAbove } from './speechActivity';
 

@@ -41,7 +41,8 @@ async function setUpAnalysis(takeSamples: Float32Array) {
       { audio: exemplar, range },
       fileWords,
     );
-  return { decoder: services.devices.decoder, take, fileWords, analyze };
+  const { decoder } = services.devices;
+  return { services, topicId, decoder, take, fileWords, analyze };
 }
 
 test('reports a rise where the exemplar falls', async () => {
@@ -74,6 +75,16 @@ test('decodes nothing for a pair that it has analyzed', async () => {
   const decodeCount = decoder.decodedRanges.length;
   await analyze();
   expect(decoder.decodedRanges).toHaveLength(decodeCount);
+});
+
+test('decodes only the take when it has analyzed the exemplar', async () => {
+  const { samples } = synthesizePhrase([180, 110]);
+  const { services, topicId, analyze, decoder } = await setUpAnalysis(samples);
+  await analyze();
+  const secondTake = await addTake(services, topicId, samples);
+  const decodeCount = decoder.decodedRanges.length;
+  await analyze(secondTake);
+  expect(decoder.decodedRanges).toHaveLength(decodeCount + 1);
 });
 
 test('reports a silent take as having no speech', async () => {

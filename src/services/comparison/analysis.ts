@@ -1,4 +1,8 @@
-import { alignWords } from '../../audio/alignment';
+import {
+  alignRecording,
+  encodeReference,
+  type EncodedReference,
+} from '../../audio/alignment';
 import { compareIntonation, type WordIntonation } from '../../audio/intonation';
 import { findObservation, type Observation } from '../../audio/observation';
 import { trackPitch } from '../../audio/pitch';
@@ -13,6 +17,8 @@ import type { ServiceContext } from '../context';
 import { getExcerptRange, type Excerpt } from '../playback/programs';
 
 const CACHE_CAPACITY = 40;
+/** About 1 MB for each minute. A learner compares many takes with the same few exemplars. */
+const CACHED_EXEMPLAR_COUNT = 4;
 
 export type Analysis =
   | {
@@ -23,9 +29,17 @@ export type Analysis =
     }
   | { status: 'no_speech' | 'mismatch' | 'too_long' };
 
+interface ExemplarAnalysis {
+  reference: EncodedReference;
+  pitchHz: Float32Array;
+}
+
 // Audio files never change and their paths are unique, so entries never go stale.
 const loadPitch = createPromiseCache<Float32Array>({
   maxCount: CACHE_CAPACITY,
+});
+const loadExemplar = createPromiseCache<ExemplarAnalysis | null>({
+  maxCount: CACHED_EXEMPLAR_COUNT,
 });
 const loadAnalysis = createPromiseCache<Analysis>({ maxCount: CACHE_CAPACITY });
 
@@ -75,6 +89,24 @@ function getPitch(
   return loadPitch(getExcerptKey(excerpt), () => trackPitch(samples));
 }
 
+/** Returns null when the exemplar has no speech. The times of the result are relative to the excerpt. */
+function analyzeExemplar(
+  context: ServiceContext,
+  exemplar: Excerpt,
+  exemplarWords: TimedWord[],
+): Promise<ExemplarAnalysis | null> {
+  const key = JSON.stringify([getExcerptKey(exemplar), exemplarWords]);
+  return loadExemplar(key, async () => {
+    const { startMs } = getExcerptRange(exemplar);
+    const samples = await decodeExcerpt(context, exemplar);
+    const words = exemplarWords.map(word => shiftRange(word, -startMs));
+    const reference = await encodeReference({ samples, words });
+    return (
+      reference && { reference, pitchHz: await getPitch(exemplar, samples) }
+    );
+  });
+}
+
 async function computeAnalysis(
   context: ServiceContext,
   take: Excerpt,
@@ -90,12 +122,17 @@ async function computeAnalysis(
     return { status: 'too_long' };
   }
 
+  const exemplarAnalysis = await analyzeExemplar(
+    context,
+    exemplar,
+    exemplarWords,
+  );
+  if (!exemplarAnalysis) {
+    return { status: 'no_speech' };
+  }
+  const { reference, pitchHz } = exemplarAnalysis;
   const takeSamples = await decodeExcerpt(context, take);
-  const reference = {
-    samples: await decodeExcerpt(context, exemplar),
-    words: exemplarWords.map(word => shiftRange(word, -exemplarRange.startMs)),
-  };
-  const alignment = await alignWords(reference, takeSamples);
+  const alignment = await alignRecording(reference, takeSamples);
   if (!alignment) {
     return { status: 'no_speech' };
   }
@@ -104,10 +141,7 @@ async function computeAnalysis(
   }
 
   const words = compareIntonation(
-    {
-      pitchHz: await getPitch(exemplar, reference.samples),
-      words: reference.words,
-    },
+    { pitchHz, words: reference.words },
     { pitchHz: await getPitch(take, takeSamples), words: alignment.words },
   );
   return {

@@ -1,4 +1,9 @@
-import { alignWords } from '../../audio/alignment';
+import {
+  alignRecording,
+  alignWords,
+  encodeReference,
+  type EncodedReference,
+} from '../../audio/alignment';
 import { concatenateWords } from '../../audio/wordReference';
 import { createPromiseCache } from '../../cache/promiseCache';
 import { splitWords } from '../../text/tokens';
@@ -21,15 +26,10 @@ import { EstimationError } from './transcriptFailure';
 
 /** About 50 KB each, and enough for the distinct words of the longest text. */
 const CACHED_WORD_COUNT = 300;
-/** Up to 10 MB each. Consecutive takes nearly always share their text. */
+/** Up to 3 MB each. Consecutive takes nearly always share their text. */
 const CACHED_REFERENCE_COUNT = 2;
 /** Twice the longest topic text, and the input limit of Android's synthesizer. */
 const MAX_ESTIMATED_TEXT_LENGTH = 2 * MAX_TEXT_LENGTH;
-
-interface Reference {
-  samples: Float32Array;
-  words: TimedWord[];
-}
 
 export interface TimingEstimator {
   /** Returns null when `audio` holds no speech or `text` no words. */
@@ -58,7 +58,7 @@ export function createTimingEstimator(
   const loadWordSamples = createPromiseCache<Float32Array>({
     maxCount: CACHED_WORD_COUNT,
   });
-  const loadReference = createPromiseCache<Reference>({
+  const loadReference = createPromiseCache<EncodedReference | null>({
     maxCount: CACHED_REFERENCE_COUNT,
   });
 
@@ -82,7 +82,7 @@ export function createTimingEstimator(
     text: string,
     voiceId: string,
     signal: AbortSignal,
-  ): Promise<Reference> {
+  ): Promise<EncodedReference | null> {
     const wordAudio: { text: string; samples: Float32Array }[] = [];
     for (const word of splitWords(text)) {
       assertNotAborted(signal);
@@ -95,7 +95,9 @@ export function createTimingEstimator(
     const samples = await synthesizeSamples(text, voiceId);
     assertNotAborted(signal);
     const alignment = await alignWords(wordByWord, samples);
-    return alignment ? { samples, words: alignment.words } : wordByWord;
+    return encodeReference(
+      alignment ? { samples, words: alignment.words } : wordByWord,
+    );
   }
 
   return {
@@ -124,7 +126,7 @@ export function createTimingEstimator(
         { startMs: 0, endMs: durationMs },
       );
       assertNotAborted(signal);
-      return alignWords(reference, samples);
+      return reference && alignRecording(reference, samples);
     },
   };
 }
