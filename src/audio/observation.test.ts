@@ -97,7 +97,7 @@ test.each([
   ).toEqual(expected);
 });
 
-it.each<[string, Partial<SyntheticWord>, number | undefined]>([
+test.each<[string, Partial<SyntheticWord>, number | undefined]>([
   ['a higher voice', { pitchHz: [230, 230] }, undefined],
   ['a rise against a level pitch', RISE, 3],
   ['a brief pause', { pauseBeforeMs: 150 }, 2],
@@ -131,6 +131,19 @@ test('does not report a word that is longer only by unvoiced audio', () => {
       .fill(null, startMs === 2000 ? 2 : 8),
   }));
   expect(findObservation(words)).toBeNull();
+});
+
+test('does not report opposite pitch for one melody with different fragments at its ends', () => {
+  const melody = Array(9).fill(0);
+  const range = { startMs: 0, endMs: 300 };
+  const word = {
+    text: 'off',
+    exemplarRange: range,
+    takeRange: range,
+    exemplarSemitones: [null, null, ...melody, 8, 8],
+    takeSemitones: [8, 8, ...melody, null, null],
+  };
+  expect(findObservation([word])).toBeNull();
 });
 
 test('returns null for no words', () => {

@@ -5,6 +5,9 @@ import type { Contour, WordIntonation } from './intonation';
 /** Both voices must move at least this far, in opposite directions, for a listener to hear it. */
 const MIN_MOVEMENT_SEMITONES = 2;
 
+/** Contours nearer than this at most of their points draw as one line. */
+const MAX_COINCIDENT_SEMITONES = 0.5;
+
 /** About 120 ms of voicing. A shorter movement is mostly the effect of its consonants. */
 const MIN_VOICED_POINT_COUNT = 6;
 
@@ -54,7 +57,7 @@ function findOppositePitch(words: WordIntonation[]): Observation | null {
     words.map(word => {
       const take = measureMovement(word.takeSemitones);
       const exemplar = measureMovement(word.exemplarSemitones);
-      return take * exemplar < 0
+      return take * exemplar < 0 && !doContoursCoincide(word)
         ? Math.min(Math.abs(take), Math.abs(exemplar))
         : 0;
     }),
@@ -69,6 +72,20 @@ function findOppositePitch(words: WordIntonation[]): Observation | null {
     wordIndex,
     takeDirection: isRise ? 'rise' : 'fall',
   };
+}
+
+/** Equal melodies can measure as opposite movements, when a shifted boundary adds or drops a fragment of one. */
+function doContoursCoincide({
+  takeSemitones,
+  exemplarSemitones,
+}: WordIntonation): boolean {
+  const distances = takeSemitones.flatMap((takePoint, index) => {
+    const exemplarPoint = exemplarSemitones[index];
+    return takePoint === null || exemplarPoint === null
+      ? []
+      : Math.abs(takePoint - exemplarPoint);
+  });
+  return getPercentile(distances, 50) < MAX_COINCIDENT_SEMITONES;
 }
 
 /** Returns the semitones from the first third of the voiced points to the last third. */
