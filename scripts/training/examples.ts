@@ -17,6 +17,7 @@ const SWAP_PROBABILITY = 0.15;
 /** Focus compares clips of a few words, whose statistics differ from a sentence's. */
 const CLIP_PROBABILITY = 0.25;
 const MAX_CLIP_WORD_COUNT = 3;
+const CLIP_MARGIN_MS = 100;
 
 /** An untrimmed take has silence around it, and some microphones start with digital silence. */
 const BACKGROUND_PADDING_PROBABILITY = 0.2;
@@ -46,8 +47,8 @@ export async function createExample(
   if (random() < CLIP_PROBABILITY) {
     const start = drawInteger(take.words.length);
     const end = start + 1 + drawInteger(MAX_CLIP_WORD_COUNT);
-    reference = { ...reference, words: reference.words.slice(start, end) };
-    take = padWithZeros(cutWords(take, start, end), drawPaddingMs());
+    reference = cutWords(reference, start, end, CLIP_MARGIN_MS);
+    take = padWithZeros(cutWords(take, start, end, 0), drawPaddingMs());
   } else if (random() < BACKGROUND_PADDING_PROBABILITY) {
     take = padWithBackground(take, drawPaddingMs(), drawPaddingMs());
   }
@@ -74,11 +75,16 @@ export async function createExample(
   );
 }
 
-/** Returns the words from `start` up to, but excluding, `end`. */
-function cutWords(reading: Reading, start: number, end: number): Reading {
+/** Returns the words from `start` up to, but excluding, `end`, with marginMs of audio on each side. */
+function cutWords(
+  reading: Reading,
+  start: number,
+  end: number,
+  marginMs: number,
+): Reading {
   const words = reading.words.slice(start, end);
-  const { startMs } = words[0];
-  const { endMs } = words[words.length - 1];
+  const startMs = Math.max(0, words[0].startMs - marginMs);
+  const endMs = words[words.length - 1].endMs + marginMs;
   return {
     ...reading,
     samples: reading.samples.subarray(

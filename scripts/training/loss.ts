@@ -107,7 +107,10 @@ export async function accumulateLoss(
 }
 
 function sumCosts(path: PathPoint[]): number {
-  return path.reduce((sum, { cost }) => sum + cost, 0);
+  return path.reduce(
+    (sum, { stepCost, frameCost }) => sum + (stepCost + frameCost),
+    0,
+  );
 }
 
 /** The encoder has to recognize a pause without help from the reference. */

@@ -100,6 +100,27 @@ test('excludes from the words a sound that the reference timings exclude', async
   );
 });
 
+test('excludes from the last word speech that follows the reference timings', async () => {
+  const { samples, words } = synthesizeSpeech([
+    ...SCRIPT,
+    { text: 'oiaeu', durationMs: 1000 },
+  ]);
+  const timedWords = words.slice(0, -1);
+  expectWords(
+    await alignWords({ samples, words: timedWords }, samples),
+    timedWords,
+  );
+});
+
+test('reports a take at over twice the pace of the reference as aligned', async () => {
+  const slow = synthesizeSpeech(TEXTS.map(text => ({ text, durationMs: 840 })));
+  const alignment = await alignWords(
+    slow,
+    padWithSilence(reference.samples, 300, 300),
+  );
+  expect(alignment?.matchQuality).toBe('aligned');
+});
+
 test('stays aligned through a passage that is several times longer than the band', async () => {
   const texts = fc
     .sample(

@@ -13,13 +13,13 @@ import { convertSamplesToMs } from './sampleTime';
 import { createScheduler } from './scheduler';
 import { extractFeatureFrames } from './speechFeatures';
 
-/** Limits on the mean path cost per frame of speech. Between them the match is approximate. */
-const MAX_ALIGNED_COST = 0.47;
-const MIN_MISMATCH_COST = 0.55;
+/** Limits on the mean cost of a frame of speech. Between them the match is approximate. */
+const MAX_ALIGNED_COST = 0.42;
+const MIN_MISMATCH_COST = 0.47;
 
 /** The mean cost of a word or two varies widely, so a mismatch needs more evidence. */
 const MAX_SHORT_REFERENCE_MS = 1000;
-const MIN_SHORT_MISMATCH_COST = 0.65;
+const MIN_SHORT_MISMATCH_COST = 0.59;
 
 export interface EncodedReference {
   words: TimedWord[];
@@ -125,12 +125,12 @@ function spreadWordsEvenly(
   }));
 }
 
-/** Silent pauses are left out, so that padding does not improve the match. */
+/** Leaves out silent pauses and step costs, so that neither padding nor pace changes the match. */
 function measureMeanCost(path: PathPoint[], frames: SpeechFrame[]): number {
   const spokenPoints = path.filter(
     ({ state }, frame) => state.kind === 'word' || frames[frame].loudness > 0.5,
   );
-  return getMean(spokenPoints.map(({ cost }) => cost));
+  return getMean(spokenPoints.map(({ frameCost }) => frameCost));
 }
 
 function classifyMatch(meanCost: number, words: TimedWord[]): MatchQuality {

@@ -21,8 +21,9 @@ interface Backpointers {
 
 export interface PathPoint {
   state: State;
-  /** The cost of the frame in `state`, plus that of the step into it. */
-  cost: number;
+  /** The cost of the step into `state`, and that of the frame in it. */
+  stepCost: number;
+  frameCost: number;
 }
 
 export type CostFunction = (state: State, frame: number) => number;
@@ -70,7 +71,8 @@ export async function findAlignmentPath(
     const step = history[frame].steps[stateIndex - history[frame].firstState];
     path[frame] = {
       state,
-      cost: state.stepCosts[step] + getCost(state, frame),
+      stepCost: state.stepCosts[step],
+      frameCost: getCost(state, frame),
     };
     stateIndex -= step;
   });

@@ -18,11 +18,11 @@ export const PAUSE_SPEECH_COST = 0.9;
 /** Holds for sounds unlike those that the encoder was trained on. */
 const PAUSE_LOUDNESS_COST = 0.45;
 
-/** Added to the distance from a frame of the reference's gap, so that only a close match beats a word. */
-const GAP_MATCH_COST = 0.45;
+/** Multiplies the distance from a frame of the reference's gap, so that only a close match beats a word. */
+const GAP_DISTANCE_FACTOR = 4;
 
-/** Bounds the work of a pause: 1 s of the sound in its gap. */
-const MAX_GAP_FRAME_COUNT = 50;
+/** Bounds the work of a pause: 1.5 s of the sound in its gap. */
+const MAX_GAP_FRAME_COUNT = 75;
 
 /** One frame of a reference word. */
 interface WordState {
@@ -112,7 +112,8 @@ function getPauseCost({ gapFrames }: PauseState, frame: SpeechFrame): number {
       PAUSE_LOUDNESS_COST * frame.loudness,
     ...gapFrames.map(
       ({ embedding }) =>
-        GAP_MATCH_COST + 1 - computeDotProduct(embedding, frame.embedding),
+        GAP_DISTANCE_FACTOR *
+        (1 - computeDotProduct(embedding, frame.embedding)),
     ),
   );
 }

@@ -6,8 +6,8 @@ import type { Scheduler } from './scheduler';
 import type { FrameRange } from './speechActivity';
 import { extractFeatureFrames, type FeatureFrame } from './speechFeatures';
 
-/** Audio kept around the reference words, from which their noise floor is estimated. */
-const MARGIN_MS = 200;
+/** Audio kept around the reference words: it gives their noise floor, and any sound that their timings exclude. */
+const MARGIN_MS = 1500;
 
 /** Silence added around that audio, since a one-word clip has no noise floor of its own. */
 const PADDING_MS = 100;
