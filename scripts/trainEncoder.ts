@@ -18,7 +18,7 @@ import { createExample } from './training/examples';
 import { accumulateLoss } from './training/loss';
 import { createOptimizer, mapWeights } from './training/optimizer';
 
-// Trains the frame encoder on a labelled corpus. The same corpus gives the same weights.
+// Trains the frame encoder on a labelled corpus. All randomness comes from one fixed seed.
 
 const OUTPUT_PATH = 'src/audio/frameEncoderWeights.json';
 

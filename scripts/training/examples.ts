@@ -24,7 +24,7 @@ const BACKGROUND_PADDING_PROBABILITY = 0.2;
 const DIGITAL_PADDING_PROBABILITY = 0.15;
 const MAX_PADDING_MS = 1500;
 
-/** Speech in the corpus is at about -25 dBFS. */
+/** White noise, with levels in dBFS from a quiet room to a noisy one. */
 const NOISE_PROBABILITY = 0.4;
 const MIN_NOISE_DB = -70;
 const MAX_NOISE_DB = -38;

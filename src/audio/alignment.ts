@@ -125,7 +125,7 @@ function spreadWordsEvenly(
   }));
 }
 
-/** Leaves out silent pauses and step costs, so that neither padding nor pace changes the match. */
+/** Leaves out silent pauses and step costs, since padding and pace say nothing about the text. */
 function measureMeanCost(path: PathPoint[], frames: SpeechFrame[]): number {
   const spokenPoints = path.filter(
     ({ state }, frame) => state.kind === 'word' || frames[frame].loudness > 0.5,
